@@ -1,0 +1,8 @@
+import { setTimeZone } from './time';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+afterEach(() => setTimeZone('Asia/Tokyo'));
