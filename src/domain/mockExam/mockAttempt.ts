@@ -1,0 +1,51 @@
+export const MOCK_QUESTION_COUNT = 50;
+export const MOCK_DURATION_SEC = 3600;
+/** The app's own estimate; the exam body publishes no fixed pass line. */
+export const PASS_LINE_PERCENT = 80;
+
+export interface MockItem {
+  questionId: string;
+  choiceOrder: number[];
+  /** The stored choice index. Null while the question is blank. */
+  chosenIndex: number | null;
+  flagged: boolean;
+}
+
+export interface RunningMock {
+  id: string;
+  startedAt: number;
+  durationLimitSec: number;
+  items: MockItem[];
+  currentIndex: number;
+  /** The latest clock reading that was saved. An earlier reading means the clock was set back. */
+  lastObservedAt: number;
+  /** How far the clock has been set back since `startedAt`. It counts as time used. */
+  clockRollbackMs: number;
+}
+
+/** `areaId` and `correct` are stored so that a content update cannot change a result. */
+export interface ScoredMockItem extends MockItem {
+  areaId: string;
+  correct: boolean;
+}
+
+export interface SubmittedMock {
+  id: string;
+  startedAt: number;
+  submittedAt: number;
+  durationLimitSec: number;
+  usedSec: number;
+  items: ScoredMockItem[];
+}
+
+export interface MockSummary {
+  id: string;
+  submittedAt: number;
+  correctCount: number;
+  questionCount: number;
+}
+
+export function summarizeMock({ id, submittedAt, items }: SubmittedMock): MockSummary {
+  const correctCount = items.filter(item => item.correct).length;
+  return { id, submittedAt, correctCount, questionCount: items.length };
+}

@@ -1,0 +1,66 @@
+import { countCalendarDays, isWrittenUnderWrongClock } from '../time/localDate';
+import type { MemoryState } from './fsrs';
+
+export const CARD_STATES = ['new', 'learning', 'review', 'relearning'] as const;
+
+export type CardState = (typeof CARD_STATES)[number];
+
+/** Times are epoch milliseconds. `stability` and `difficulty` are 0 until the first answer. */
+export interface Card extends MemoryState {
+  questionId: string;
+  state: CardState;
+  due: number;
+  lastReview: number | null;
+  reps: number;
+  lapses: number;
+  bookmarked: boolean;
+}
+
+export function createCard(questionId: string, now: number): Card {
+  return {
+    questionId,
+    state: 'new',
+    stability: 0,
+    difficulty: 0,
+    due: now,
+    lastReview: null,
+    reps: 0,
+    lapses: 0,
+    bookmarked: false,
+  };
+}
+
+export function getMemoryState(card: Card): MemoryState | null {
+  return card.state === 'new' ? null : card;
+}
+
+/** Local calendar days since the last review, never below 0. */
+export function getElapsedDays({ lastReview }: Card, now: number): number {
+  return lastReview === null ? 0 : Math.max(0, countCalendarDays(lastReview, now));
+}
+
+function isReviewedUnderWrongClock({ lastReview }: Card, now: number): boolean {
+  return (
+    lastReview !== null &&
+    lastReview > now &&
+    isWrittenUnderWrongClock(countCalendarDays(lastReview, now))
+  );
+}
+
+export function isDue(card: Card, now: number): boolean {
+  return card.state !== 'new' && (card.due <= now || isReviewedUnderWrongClock(card, now));
+}
+
+export function isAnsweredToday(card: Card, now: number): boolean {
+  return (
+    card.state !== 'new' && getElapsedDays(card, now) === 0 && !isReviewedUnderWrongClock(card, now)
+  );
+}
+
+/**
+ * A correct answer to such a card is logged but not scheduled: six Easy answers in one day would
+ * otherwise raise stability from 16 to over 1,000 days.
+ */
+export function isAnsweredCorrectlyToday(card: Card, now: number): boolean {
+  return card.state !== 'relearning' && isAnsweredToday(card, now);
+}

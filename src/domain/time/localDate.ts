@@ -1,0 +1,58 @@
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar date in the phone's time zone, as `YYYY-MM-DD`. */
+export type LocalDate = string;
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+/**
+ * A change of time zone can move the local date back by up to two days. A stored date that is
+ * further ahead than that was written under a wrong clock.
+ */
+const MAX_VALID_DAYS_AHEAD = 2;
+
+export function toLocalDate(timestamp: number): LocalDate {
+  return lightFormat(timestamp, 'yyyy-MM-dd');
+}
+
+export function getStartOfDate(date: LocalDate): number {
+  return parseISO(date).getTime();
+}
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), dayCount).getTime());
+}
+
+/** Negative when `to` precedes `from`. `Date.parse` reads a date-only string as UTC. */
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+function getLocalDayIndex(timestamp: number): number {
+  return Math.floor((timestamp - new Date(timestamp).getTimezoneOffset() * MINUTE_MS) / DAY_MS);
+}
+
+/** The difference of the local calendar dates of two timestamps. */
+export function countCalendarDays(fromTimestamp: number, toTimestamp: number): number {
+  return getLocalDayIndex(toTimestamp) - getLocalDayIndex(fromTimestamp);
+}
+
+/** The first millisecond of the local day that is `dayOffset` days after `timestamp`. */
+export function getStartOfDay(timestamp: number, dayOffset: number): number {
+  const date = new Date(timestamp);
+  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset).getTime();
+}
+
+/** `daysSinceStored` is today minus the stored date. */
+export function isWrittenUnderWrongClock(daysSinceStored: number): boolean {
+  return daysSinceStored < -MAX_VALID_DAYS_AHEAD;
+}
+
+/** Whether a record dated `storedDate` still applies: its date is today or validly ahead. */
+export function isCurrentDate(storedDate: LocalDate, today: LocalDate): boolean {
+  const daysSinceStored = countDaysBetween(storedDate, today);
+  return daysSinceStored <= 0 && !isWrittenUnderWrongClock(daysSinceStored);
+}
