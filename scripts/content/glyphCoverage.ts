@@ -48,13 +48,11 @@ export function findMissingSourceGlyphs(directory: string): Problem[] {
     if (problem !== undefined) {
       return [{ file, ...problem }];
     }
-    return source
-      .split('\n')
-      .flatMap((line, index) =>
-        describeMissingGlyphs(line.trim()).map(message => ({
-          file: `${file}:${index + 1}`,
-          message,
-        })),
-      );
+    return source.split('\n').flatMap((line, index) =>
+      describeMissingGlyphs(line.trim()).map(message => ({
+        file: `${file}:${index + 1}`,
+        message,
+      })),
+    );
   });
 }
