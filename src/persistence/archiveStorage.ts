@@ -1,0 +1,113 @@
+import chunk from 'lodash/chunk';
+import difference from 'lodash/difference';
+
+import type { SubmittedMock } from '../domain/mockExam/mockAttempt';
+import type { Archive } from '../domain/progress/archive';
+import type { Progress } from '../domain/progress/progress';
+import type { ReviewLog } from '../domain/progress/reviewLog';
+import type { Storage } from '../services/storage';
+import { reviewLogsSchema, submittedMockSchema } from './archiveSchemas';
+import type { ProgressCallback } from './progressCallback';
+import {
+  getLogChunkKey,
+  getMockAttemptKey,
+  isArchiveKey,
+  listLogChunkKeys,
+  listMockAttemptKeys,
+} from './storageKeys';
+import { parseStoredValue, writeValue } from './storedValue';
+
+/** Keys per read, and per progress report of a write. */
+const BATCH_SIZE = 10;
+
+/** Every log and every submitted mock exam, oldest first. */
+export interface FullHistory {
+  reviewLogs: ReviewLog[];
+  mockAttempts: SubmittedMock[];
+}
+
+function listArchiveEntries(generation: string, archive: Archive): [string, unknown][] {
+  return [
+    ...archive.logChunks.map(({ index, logs }): [string, unknown] => [
+      getLogChunkKey(generation, index),
+      logs,
+    ]),
+    ...archive.mockAttempts.map((attempt): [string, unknown] => [
+      getMockAttemptKey(generation, attempt.id),
+      attempt,
+    ]),
+  ];
+}
+
+export async function writeArchive(
+  storage: Storage,
+  generation: string,
+  archive: Archive,
+  onProgress?: ProgressCallback,
+): Promise<void> {
+  const batches = chunk(listArchiveEntries(generation, archive), BATCH_SIZE);
+  for (const [batchIndex, entries] of batches.entries()) {
+    for (const [key, value] of entries) {
+      await writeValue(storage, key, value);
+    }
+    await onProgress?.((batchIndex + 1) / batches.length);
+  }
+}
+
+export async function readMockAttempt(
+  storage: Storage,
+  generation: string,
+  attemptId: string,
+): Promise<SubmittedMock> {
+  const key = getMockAttemptKey(generation, attemptId);
+  return parseStoredValue(submittedMockSchema, key, await storage.get(key));
+}
+
+/** Takes a record from `unsavedArchive` when it is there, so that export works while saves fail. */
+export async function readFullHistory(
+  storage: Storage,
+  generation: string,
+  progress: Progress,
+  unsavedArchive: Archive,
+  onProgress: ProgressCallback,
+): Promise<FullHistory> {
+  const unsavedValues = new Map(listArchiveEntries(generation, unsavedArchive));
+  const logChunkKeys = new Set(listLogChunkKeys(generation, progress));
+  const logChunks: ReviewLog[][] = [];
+  const mockAttempts: SubmittedMock[] = [];
+  const batches = chunk(
+    [...logChunkKeys, ...listMockAttemptKeys(generation, progress)],
+    BATCH_SIZE,
+  );
+  for (const [batchIndex, keys] of batches.entries()) {
+    const storedTexts = await storage.getMany(keys);
+    for (const [keyIndex, key] of keys.entries()) {
+      const text = unsavedValues.has(key)
+        ? JSON.stringify(unsavedValues.get(key))
+        : storedTexts[keyIndex];
+      if (logChunkKeys.has(key)) {
+        logChunks.push(parseStoredValue(reviewLogsSchema, key, text));
+      } else {
+        mockAttempts.push(parseStoredValue(submittedMockSchema, key, text));
+      }
+    }
+    await onProgress((batchIndex + 1) / batches.length);
+  }
+  return { reviewLogs: [...logChunks, progress.recentLogs].flat(), mockAttempts };
+}
+
+/** Removes deleted attempts, earlier generations and whatever an interrupted write left behind. */
+export async function removeUnreferencedKeys(
+  storage: Storage,
+  generation: string,
+  progress: Progress,
+): Promise<void> {
+  const unreferencedKeys = difference(
+    (await storage.listKeys()).filter(isArchiveKey),
+    listLogChunkKeys(generation, progress),
+    listMockAttemptKeys(generation, progress),
+  );
+  if (unreferencedKeys.length > 0) {
+    await storage.remove(unreferencedKeys);
+  }
+}

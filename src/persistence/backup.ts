@@ -1,0 +1,135 @@
+import chunk from 'lodash/chunk';
+import omit from 'lodash/omit';
+import * as v from 'valibot';
+
+import { summarizeMock } from '../domain/mockExam/mockAttempt';
+import { type ArchivedProgress, closeLogChunks } from '../domain/progress/archive';
+import type { Progress } from '../domain/progress/progress';
+import type { ReviewLog } from '../domain/progress/reviewLog';
+import type { Preferences, Settings } from '../domain/settings/settings';
+import { toLocalDate } from '../domain/time/localDate';
+import type { JsonFile, PickedFile } from '../services/files';
+import { reviewLogsSchema, submittedMockSchema } from './archiveSchemas';
+import type { FullHistory } from './archiveStorage';
+import { timestampSchema } from './fieldSchemas';
+import { FORMAT_VERSION, isNewerFormat } from './formatVersion';
+import type { ProgressCallback } from './progressCallback';
+import { progressSchema } from './progressSchema';
+import { preferencesSchema } from './settingsSchemas';
+import { validateValue } from './validate';
+
+const APP_NAME = 'teichaku';
+export const MAX_BACKUP_MEGABYTES = 50;
+const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+const LOG_BATCH_SIZE = 2000;
+
+/** `app` is the first property, so even a file that was cut short starts like this. */
+const BACKUP_START_PATTERN = new RegExp(`^\\{\\s*"app"\\s*:\\s*"${APP_NAME}"`);
+
+/** The fields of `Progress` that are rebuilt from the full history on restore. */
+const DERIVED_FIELDS = ['mockSummaries', 'logChunkCount', 'recentLogs'] as const;
+
+const appNameSchema = v.object({ app: v.literal(APP_NAME) });
+
+const backupSchema = v.object({
+  formatVersion: v.literal(FORMAT_VERSION),
+  exportedAt: timestampSchema,
+  preferences: preferencesSchema,
+  progress: v.omit(progressSchema, DERIVED_FIELDS),
+  mockAttempts: v.array(submittedMockSchema),
+  reviewLogs: v.array(v.unknown()),
+});
+
+export type BackupProblem =
+  'tooLarge' | 'empty' | 'truncated' | 'foreign' | 'newerFormat' | 'damaged';
+
+export class BackupError extends Error {
+  constructor(
+    readonly problem: BackupProblem,
+    readonly detail: string,
+  ) {
+    super(`Backup refused (${problem}): ${detail}`);
+    this.name = 'BackupError';
+  }
+}
+
+export interface Backup extends ArchivedProgress {
+  exportedAt: number;
+  preferences: Preferences;
+}
+
+export function createBackupFile(
+  progress: Progress,
+  history: FullHistory,
+  settings: Settings,
+  exportedAt: number,
+): JsonFile {
+  const text = JSON.stringify({
+    app: APP_NAME,
+    formatVersion: FORMAT_VERSION,
+    exportedAt,
+    preferences: omit(settings, 'installId'),
+    progress: omit(progress, DERIVED_FIELDS),
+    mockAttempts: history.mockAttempts,
+    reviewLogs: history.reviewLogs,
+  });
+  return { name: `${APP_NAME}-backup-${toLocalDate(exportedAt)}.json`, text };
+}
+
+function checkSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_BACKUP_BYTES) {
+    throw new BackupError('tooLarge', `${sizeBytes} bytes; limit ${MAX_BACKUP_BYTES}`);
+  }
+}
+
+function parseBackupJson(fileText: string): unknown {
+  // `trim` also removes a byte order mark.
+  const text = fileText.trim();
+  if (text === '') {
+    throw new BackupError('empty', 'the file has no content');
+  }
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new BackupError(BACKUP_START_PATTERN.test(text) ? 'truncated' : 'foreign', String(error));
+  }
+}
+
+async function validateLogs(values: unknown[], onProgress: ProgressCallback): Promise<ReviewLog[]> {
+  const batches = chunk(values, LOG_BATCH_SIZE);
+  const logs: ReviewLog[] = [];
+  for (const [batchIndex, batch] of batches.entries()) {
+    const createError = (detail: string): BackupError =>
+      new BackupError('damaged', `reviewLogs from index ${logs.length}, ${detail}`);
+    logs.push(...validateValue(reviewLogsSchema, batch, createError));
+    await onProgress((batchIndex + 1) / batches.length);
+  }
+  return logs;
+}
+
+/** Rejects with `BackupError` unless the whole of `file` is a valid backup. */
+export async function readBackup(file: PickedFile, onProgress: ProgressCallback): Promise<Backup> {
+  checkSize(file.sizeBytes ?? 0);
+  const text = await file.readText();
+  checkSize(text.length);
+  const value = parseBackupJson(text);
+  validateValue(appNameSchema, value, detail => new BackupError('foreign', detail));
+  if (isNewerFormat(value)) {
+    throw new BackupError('newerFormat', `formatVersion is above ${FORMAT_VERSION}`);
+  }
+  const { exportedAt, preferences, progress, mockAttempts, reviewLogs } = validateValue(
+    backupSchema,
+    value,
+    detail => new BackupError('damaged', detail),
+  );
+  const archivedProgress = closeLogChunks({
+    progress: {
+      ...progress,
+      mockSummaries: mockAttempts.map(summarizeMock),
+      logChunkCount: 0,
+      recentLogs: await validateLogs(reviewLogs, onProgress),
+    },
+    archive: { logChunks: [], mockAttempts },
+  });
+  return { ...archivedProgress, exportedAt, preferences };
+}

@@ -1,0 +1,29 @@
+import noop from 'lodash/noop';
+
+import type { AppThunk } from './rootReducer';
+import { selectIsReady, selectSettings } from './selectors';
+
+/** After a failed load nothing may be written, so reports then wait in memory. */
+export function flushErrorReports(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { errorReports, enqueueStorageTask }) => {
+    if (selectIsReady(getState())) {
+      // A failed flush has nowhere to be reported. Its reports stay queued for the next one.
+      await enqueueStorageTask(() => errorReports.flush()).catch(noop);
+    }
+  };
+}
+
+export function reportError(operation: string, error: unknown): AppThunk {
+  return (dispatch, getState, { services, errorReports }) => {
+    errorReports.add({
+      id: services.ids.createUuid(),
+      installId: selectSettings(getState()).installId,
+      appVersion: services.deviceInfo.getAppVersion(),
+      occurredAt: services.clock.now(),
+      operation,
+      message: String(error),
+      stack: error instanceof Error ? (error.stack ?? null) : null,
+    });
+    void dispatch(flushErrorReports());
+  };
+}

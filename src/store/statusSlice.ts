@@ -1,0 +1,49 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import type { StoredDataProblem } from '../persistence/storedValue';
+import { dataLoaded, loadFailed, mockSubmitted, saveSucceeded } from './events';
+
+export type LoadStatus =
+  | { phase: 'loading' | 'ready' }
+  /** `isProgressIntact` means that only the settings are damaged. */
+  | { phase: 'failed'; problem: StoredDataProblem; isProgressIntact: boolean };
+
+interface StatusState {
+  load: LoadStatus;
+  hasSaveFailed: boolean;
+  /** A submitted mock exam whose result has not been opened yet. */
+  pendingMockResultId: string | null;
+}
+
+const initialState: StatusState = {
+  load: { phase: 'loading' },
+  hasSaveFailed: false,
+  pendingMockResultId: null,
+};
+
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState,
+  reducers: {
+    saveFailed(state) {
+      state.hasSaveFailed = true;
+    },
+    mockResultOpened(state) {
+      state.pendingMockResultId = null;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(dataLoaded, (): StatusState => ({ ...initialState, load: { phase: 'ready' } }))
+      .addCase(loadFailed, (state, { payload: { problem, progress } }) => {
+        state.load = { phase: 'failed', problem, isProgressIntact: progress !== null };
+      })
+      .addCase(saveSucceeded, state => {
+        state.hasSaveFailed = false;
+      })
+      .addCase(mockSubmitted, (state, { payload }) => {
+        state.pendingMockResultId = payload.attempt.id;
+      }),
+});
+
+export const { mockResultOpened, saveFailed } = statusSlice.actions;
