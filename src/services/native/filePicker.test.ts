@@ -1,0 +1,53 @@
+// The library's mock of its native module. Its package exports no path to it.
+import '../../../node_modules/@react-native-documents/picker/jest/build/jest/setup';
+import { NativeDocumentPicker } from '../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker';
+import { filePicker } from './filePicker';
+
+const nativePicker = jest.mocked(NativeDocumentPicker);
+const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  fetchSpy.mockResolvedValue(new Response('{"name":"定着"}'));
+});
+
+it('reports the size without copying the file', async () => {
+  const file = await filePicker.pickFile();
+
+  expect(file?.sizeBytes).toBe(1234);
+  expect(nativePicker.keepLocalCopy).not.toHaveBeenCalled();
+});
+
+it('offers files of every type', async () => {
+  await filePicker.pickFile();
+
+  expect(nativePicker.pick).toHaveBeenCalledWith(
+    expect.objectContaining({ type: ['public.item'] }),
+  );
+});
+
+it('reads the text from a local copy', async () => {
+  const file = await filePicker.pickFile();
+
+  expect(await file?.readText()).toBe('{"name":"定着"}');
+  expect(fetchSpy).toHaveBeenCalledWith('file:///mock/uri/picked.json');
+});
+
+it('resolves to null when the picker is cancelled', async () => {
+  nativePicker.pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+
+  expect(await filePicker.pickFile()).toBeNull();
+});
+
+it('rejects on any other picker error', async () => {
+  nativePicker.pick.mockRejectedValueOnce({ code: 'NULL_PRESENTER' });
+
+  await expect(filePicker.pickFile()).rejects.toEqual({ code: 'NULL_PRESENTER' });
+});
+
+it('names the cause when the copy fails', async () => {
+  nativePicker.keepLocalCopy.mockResolvedValueOnce([{ status: 'error', copyError: 'No space' }]);
+  const file = await filePicker.pickFile();
+
+  await expect(file?.readText()).rejects.toThrow('Could not copy the picked file: No space');
+});

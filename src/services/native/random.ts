@@ -1,0 +1,3 @@
+import type { RandomSource } from '../../domain/random';
+
+export const random: RandomSource = () => Math.random();
