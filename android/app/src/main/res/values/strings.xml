@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Teichaku</string>
+    <string name="app_name" translatable="false">Teichaku</string>
 </resources>
