@@ -12,7 +12,12 @@ export const idSchema = v.pipe(
 
 export const versionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-export const textSchema = v.pipe(v.string(), v.regex(/\S/, 'empty text'));
+export const textSchema = v.pipe(
+  v.string(),
+  v.regex(/\S/, 'empty text'),
+  // The app matches phrases by code point, so a decomposed で would not match.
+  v.check(text => text === text.normalize('NFC'), 'decomposed characters; expected Unicode NFC'),
+);
 
 export const localizedTextSchema = createClosedObject({ ja: textSchema, en: textSchema });
 

@@ -1,6 +1,11 @@
 import { buildChoices, checkQuestionFields } from '../../../test/contentFiles';
 
 it.each([
+  [
+    'decomposed kana',
+    { stem: { ja: 'どれか。'.normalize('NFD'), en: 'Which?' } },
+    'stem.ja: decomposed characters; expected Unicode NFC',
+  ],
   ['an empty translation', { stem: { ja: '問題', en: ' ' } }, 'stem.en: empty text'],
   [
     'a copied translation',
