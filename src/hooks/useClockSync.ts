@@ -1,0 +1,30 @@
+import { useCallback, useEffect } from 'react';
+
+import { clockTicked } from '../store/clockSlice';
+import { useAppDispatch } from './useAppStore';
+import { useLifecycle } from './useLifecycle';
+import { useServices } from './useServices';
+
+const MINUTE_MS = 60_000;
+
+/** Updates the store's clock on every full minute, midnight included, and on foreground. */
+export function useClockSync(): void {
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+  const syncClock = useCallback(
+    () => dispatch(clockTicked({ now: clock.now() })),
+    [clock, dispatch],
+  );
+
+  useLifecycle('foreground', syncClock);
+
+  useEffect(() => {
+    let timeout: ReturnType<typeof setTimeout>;
+    const tick = (): void => {
+      syncClock();
+      timeout = setTimeout(tick, MINUTE_MS - (clock.now() % MINUTE_MS));
+    };
+    tick();
+    return () => clearTimeout(timeout);
+  }, [clock, syncClock]);
+}

@@ -1,0 +1,30 @@
+export const common = {
+  appName: 'Teichaku',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  retry: 'Retry',
+  undo: 'Undo',
+  loading: 'Loading',
+  decrease: 'Decrease {{label}}',
+  increase: 'Increase {{label}}',
+  questionCount_one: '{{count}} question',
+  questionCount_other: '{{count}} questions',
+  tabs: {
+    Home: 'Home',
+    Heatmap: 'Heatmap',
+    Bookmarks: 'Bookmarks',
+    Settings: 'Settings',
+  },
+  /** date-fns patterns. */
+  datePatterns: {
+    weekdayAndDate: 'EEEE, MMMM d',
+    monthAndDay: 'MMM d',
+    date: 'MMM d, yyyy',
+    dateAndTime: 'MMM d, yyyy, HH:mm',
+    monthAndYear: 'MMMM yyyy',
+    weekdayInitial: 'EEEEE',
+    weekday: 'EEE',
+  },
+};

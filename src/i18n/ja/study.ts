@@ -1,0 +1,48 @@
+import type { study as english } from '../en/study';
+import type { JapaneseTable } from '../japaneseTable';
+
+export const study: JapaneseTable<typeof english> = {
+  closeSession: '学習を終える',
+  undoAnswer: '前の解答に戻る',
+  position: '{{total}}問中{{position}}問目',
+  cardTags: { new: '新しい問題', review: '復習', retry: 'もう一度' },
+  addBookmark: 'ブックマークに追加',
+  removeBookmark: 'ブックマークを外す',
+  doNotKnow: 'わからない',
+  correctChoice: '正解',
+  chosenChoice: 'あなたの解答',
+  explanation: '解説',
+  verdicts: { correct: '正解！', wrong: '不正解', skipped: 'ここで覚えましょう' },
+  answerIs: '正解は {{letter}}',
+  ratingPrompt: '手ごたえは？',
+  ratings: { hard: '難しい', good: '普通', easy: '簡単' },
+  interval_other: '{{count}}日後',
+  ratingLabel: '{{rating}}、次の復習は{{interval}}',
+  repeatsInSession: 'このあともう一度出題します',
+  repeatsToday: '今日の復習でもう一度出題します',
+  scheduleUnchanged: '今日は学習済みです',
+  next: '次へ',
+  summary: {
+    title: 'おつかれさまでした',
+    perfectMessage: '全問正解です。忘れかけたころに、また出題します。',
+    message: '間違えた問題は、定着するまで早めに出題します。',
+    answered: '解答数',
+    accuracy: '正答率',
+    missedTitle: '間違えた問題',
+    challengeTitle: 'チャレンジ達成！',
+    streakUnit_other: '日連続',
+    firstDayMessage: '1日目を達成しました。明日も5問で、2日連続です。',
+    recordMessage: '自己ベストです。明日も続けましょう。',
+    streakMessage: '明日も解けば{{nextDay}}日連続。自己ベストは{{best}}日です。',
+  },
+  caughtUp: {
+    title: '今日の復習は完了',
+    message: 'いま復習する問題はありません。続けるなら、トピック別の特訓がおすすめです。',
+    drillTopic: '「{{topic}}」を特訓',
+    chooseTopic: 'ほかのトピックを選ぶ',
+  },
+  week: {
+    completedDay: '{{date}}：達成',
+    openDay: '{{date}}：未達成',
+  },
+};
