@@ -12,12 +12,6 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
-/** The defaults of Gradle and Xcode. Without a source map, the bytecode holds the debug data. */
-const HERMESC_FLAGS: Record<Platform, string[]> = {
-  android: ['-O', '-output-source-map'],
-  ios: ['-O'],
-};
-
 /** Builds the release bundle, checks its sources and size, and returns a summary. */
 export function checkBundle(platform: Platform): string {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
@@ -38,7 +32,7 @@ export function checkBundle(platform: Platform): string {
   const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE.test(source));
   assert(forbiddenSources.length === 0, `The bundle contains:\n${forbiddenSources.join('\n')}`);
 
-  const { size } = statSync(compileBytecode(bundlePath, platform));
+  const { size } = statSync(compileBytecode(bundlePath));
   assert(
     size < MAX_BYTECODE_BYTES,
     `The bytecode is ${formatSize(size)}; the limit is ${formatSize(MAX_BYTECODE_BYTES)}.`,
@@ -52,15 +46,16 @@ function listSources(sourceMapPath: string): string[] {
   return sources.map(source => path.relative('.', source).replaceAll(path.sep, '/'));
 }
 
-/** Returns the path of the bytecode. */
-function compileBytecode(bundlePath: string, platform: Platform): string {
+/** Uses the flags of the release builds, and returns the path of the bytecode. */
+function compileBytecode(bundlePath: string): string {
   const hermescPath = HERMESC_PATHS[process.platform];
   assert(hermescPath, `hermes-compiler has no executable for ${process.platform}.`);
   const bytecodePath = `${bundlePath}.hbc`;
   runCommand(`node_modules/hermes-compiler/hermesc/${hermescPath}`, [
     '-w',
     '-emit-binary',
-    ...HERMESC_FLAGS[platform],
+    '-O',
+    '-output-source-map',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
