@@ -5,8 +5,8 @@ import { localizedTextSchema, sentenceSchema, textSchema } from './fieldSchemas'
 import { findAxisProblems, findFigureProblems } from './figureRules';
 import { createClosedObject, createRule } from './validation';
 
-/** The number of line and marker styles that tell series apart. */
-const MAX_SERIES_COUNT = 4;
+/** The number of colours and patterns that tell series apart. */
+const MAX_SERIES_COUNT = 3;
 
 // Selecting the branch by input type keeps the path of a missing translation, which a union drops.
 const figureTextSchema = v.lazy(input =>

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { TableFigure } from '../../../domain/questions/figure';
+import { useLocalize } from '../../../i18n';
+import { createThemedStyles, radii, spacing } from '../../../theme';
+import { textVariants } from '../../../theme/typography';
+import { AppText } from '../../atoms/AppText';
+import { HorizontalScroller } from './HorizontalScroller';
+import { layOutColumns, type TableColumn } from './tableLayout';
+
+const CELL_PADDING = 6;
+const ROW_PADDING = 6;
+
+interface TableRowProps {
+  cells: string[];
+  columns: TableColumn[];
+  isHeader?: boolean;
+}
+
+function TableRow({ cells, columns, isHeader = false }: TableRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
+      {columns.map(({ width, isNumeric }, index) => (
+        <View
+          key={index}
+          role={isHeader && cells[index] !== '' ? 'columnheader' : 'cell'}
+          style={[styles.cell, { width }]}
+        >
+          <AppText
+            variant="note"
+            weight={isHeader || index === 0 ? 'bold' : 'regular'}
+            font={isNumeric && !isHeader ? 'figures' : 'language'}
+            style={isNumeric && styles.numeric}
+          >
+            {cells[index]}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function Table({ figure }: { figure: TableFigure }): ReactElement {
+  const styles = useStyles();
+  const localize = useLocalize();
+  const { fontScale } = useWindowDimensions();
+  const caption = figure.caption === undefined ? undefined : localize(figure.caption);
+  const header = figure.header.map(localize);
+  const rows = figure.rows.map(row => row.map(localize));
+
+  function renderRows(viewportWidth: number): ReactElement {
+    const columns = layOutColumns({
+      header,
+      rows,
+      availableWidth: viewportWidth - 2 * ROW_PADDING,
+      fontSize: textVariants.note.fontSize * fontScale,
+      cellPadding: 2 * CELL_PADDING,
+    });
+    return (
+      <View role="table" aria-label={caption}>
+        <TableRow cells={header} columns={columns} isHeader />
+        {rows.map((cells, index) => (
+          <TableRow key={index} cells={cells} columns={columns} />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.figure}>
+      {caption !== undefined && (
+        <AppText variant="note" weight="bold" color="secondaryText" style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+      <View style={styles.frame}>
+        <HorizontalScroller>{renderRows}</HorizontalScroller>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  figure: { gap: spacing.xs },
+  caption: { paddingHorizontal: spacing.xs },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', paddingHorizontal: ROW_PADDING },
+  headerRow: { backgroundColor: colors.tint },
+  bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
+  cell: { justifyContent: 'center', paddingHorizontal: CELL_PADDING, paddingVertical: spacing.sm },
+  numeric: { textAlign: 'right' },
+}));
