@@ -1,88 +1,55 @@
-import sortBy from 'lodash/sortBy';
+import difference from 'lodash/difference';
+import partition from 'lodash/partition';
 
 import { getActiveCards, getCard, type Progress } from '../progress/progress';
 import type { QuestionBank } from '../questions/questionBank';
+import { type Card, isAnsweredCorrectlyToday } from '../scheduling/card';
 import type { Preferences } from '../settings/settings';
 import { getUnseenIds } from '../study/newCards';
-import { getDailyUsage } from './dailyUsage';
 import { getExamCountdown } from './examDate';
-import { getQuestionWeight, getRecallGain } from './expectedScore';
-import {
-  countRequiredToday,
-  countUncovered,
-  getRemainingPace,
-  type PaceSettings,
-  type Workload,
-} from './pace';
+import { sortByExamGain } from './examGain';
+import { countRemainingGoal, getUnseenRange, type PaceSettings } from './pace';
+import { getWorkload, type Workload } from './workload';
 
 export type PlanPreferences = Pick<Preferences, 'newPerDay' | 'dailyGoal' | 'examDate'>;
 
-export interface RankedQuestion {
-  questionId: string;
-  isUnseen: boolean;
-  /** Question weight times the gain in exam-day retrievability from one answer today. */
-  gain: number;
-}
-
-/** Every question, largest gain first. Unseen questions of equal gain keep the review's order. */
-export function rankQuestions(
+/** A second correct answer on one day leaves a card unchanged, so a completed card gains nothing. */
+function splitSeenCards(
   progress: Progress,
   bank: QuestionBank,
   now: number,
-  daysUntilExam: number,
-): RankedQuestion[] {
-  const cards = [
-    ...getUnseenIds(progress, bank).map(id => getCard(progress, id)),
-    ...getActiveCards(progress, bank).filter(card => card.state !== 'new'),
-  ];
-  const questions = cards.map(card => ({
-    questionId: card.questionId,
-    isUnseen: card.state === 'new',
-    gain:
-      getQuestionWeight(bank, bank.getQuestion(card.questionId)) *
-      getRecallGain(card, now, daysUntilExam),
-  }));
-  return sortBy(questions, ({ gain }) => -gain);
+): { completedCards: Card[]; pendingCards: Card[] } {
+  const [completedCards, pendingCards] = partition(
+    getActiveCards(progress, bank).filter(card => card.state !== 'new'),
+    card => isAnsweredCorrectlyToday(card, now),
+  );
+  return { completedCards, pendingCards };
 }
 
-export function getWorkload(
+/** The size of the practice that the plan recommends. It needs no ranking, so Home stays fast. */
+export function countPlannedPractice(
   progress: Progress,
   bank: QuestionBank,
-  now: number,
-  daysUntilExam: number,
-): Workload {
-  return {
-    unseenCount: getUnseenIds(progress, bank).length,
-    studyDayCount: daysUntilExam,
-    usage: getDailyUsage(progress, now),
-  };
-}
-
-/** The best questions of `ranking` that fit into the rest of today's goal. */
-export function selectPractice(
-  ranking: RankedQuestion[],
   settings: PaceSettings,
   workload: Workload,
-): RankedQuestion[] {
-  const size = Math.max(0, settings.dailyGoal - workload.usage.answerCount);
-  const useful = ranking.filter(({ gain }) => gain > 0);
-  if (workload.studyDayCount === 0) {
-    return useful.slice(0, size);
-  }
-  const requiredCount = Math.min(
-    countRequiredToday(settings, workload),
-    getRemainingPace(settings, workload.usage),
-  );
-  const required = useful.filter(({ isUnseen }) => isUnseen).slice(0, requiredCount);
-  const isBehind = countUncovered(settings, workload) > 0;
-  const optional = useful.filter(q => !q.isUnseen || (!isBehind && !required.includes(q)));
-  return [...required, ...optional].slice(0, size);
+  now: number,
+): number {
+  const { pendingCards } = splitSeenCards(progress, bank, now);
+  const candidateCount = pendingCards.length + getUnseenRange(settings, workload).max;
+  return Math.min(candidateCount, countRemainingGoal(settings, workload));
+}
+
+/** Puts the `min` best unseen cards first and drops those beyond `max`. */
+function applyUnseenRange(rankedCards: Card[], { min, max }: { min: number; max: number }): Card[] {
+  const unseenCards = rankedCards.filter(card => card.state === 'new');
+  const requiredCards = unseenCards.slice(0, min);
+  return [...requiredCards, ...difference(rankedCards, requiredCards, unseenCards.slice(max))];
 }
 
 /**
  * The exam-day practice session, to be studied with source `drill`. It holds the rest of today's
- * goal, or a full `dailyGoal` of questions when nothing is left of it. Empty without an exam date
- * or with a past one.
+ * goal, or a full `dailyGoal` of questions when the plan has none left for today. Empty without an
+ * exam date or with a past one.
  */
 export function getExamPracticeIds(
   progress: Progress,
@@ -90,13 +57,22 @@ export function getExamPracticeIds(
   preferences: PlanPreferences,
   now: number,
 ): string[] {
-  const { daysUntilExam } = getExamCountdown(preferences.examDate, now);
+  const { dailyGoal, examDate } = preferences;
+  const { daysUntilExam } = getExamCountdown(examDate, now);
   if (daysUntilExam === null) {
     return [];
   }
-  const ranking = rankQuestions(progress, bank, now, daysUntilExam);
+  const unseenCards = getUnseenIds(progress, bank).map(id => getCard(progress, id));
+  const { completedCards, pendingCards } = splitSeenCards(progress, bank, now);
+  const rankedCards = sortByExamGain([...unseenCards, ...pendingCards], bank, now, {
+    daysUntilExam,
+    dailyGoal,
+  });
   const workload = getWorkload(progress, bank, now, daysUntilExam);
-  const planned = selectPractice(ranking, preferences, workload);
-  const session = planned.length > 0 ? planned : ranking.slice(0, preferences.dailyGoal);
-  return session.map(({ questionId }) => questionId);
+  const plannedCount = countPlannedPractice(progress, bank, preferences, workload, now);
+  const cards =
+    plannedCount > 0
+      ? applyUnseenRange(rankedCards, getUnseenRange(preferences, workload)).slice(0, plannedCount)
+      : [...rankedCards, ...completedCards].slice(0, dailyGoal);
+  return cards.map(card => card.questionId);
 }

@@ -1,16 +1,9 @@
 import range from 'lodash/range';
 
 import { DAILY_GOAL_RANGE, NEW_PER_DAY_RANGE, type Preferences } from '../settings/settings';
-import type { DailyUsage } from './dailyUsage';
+import type { Workload } from './workload';
 
 export type PaceSettings = Pick<Preferences, 'newPerDay' | 'dailyGoal'>;
-
-export interface Workload {
-  unseenCount: number;
-  /** Today and each later day before the exam date. At least 1. */
-  studyDayCount: number;
-  usage: DailyUsage;
-}
 
 export interface PaceWarning {
   /** New questions a day under the current settings: the lower of `newPerDay` and `dailyGoal`. */
@@ -27,24 +20,42 @@ function getPace({ newPerDay, dailyGoal }: PaceSettings): number {
   return Math.min(newPerDay, dailyGoal);
 }
 
+export function countRemainingGoal({ dailyGoal }: PaceSettings, workload: Workload): number {
+  return Math.max(0, dailyGoal - workload.answeredTodayCount);
+}
+
 /** The new questions that `settings` still allow today. */
-export function getRemainingPace(settings: PaceSettings, usage: DailyUsage): number {
-  return Math.max(
-    0,
-    Math.min(settings.newPerDay - usage.introducedCount, settings.dailyGoal - usage.answerCount),
-  );
+function countAllowedToday(settings: PaceSettings, workload: Workload): number {
+  const remainingLimit = Math.max(0, settings.newPerDay - workload.introducedTodayCount);
+  return Math.min(remainingLimit, countRemainingGoal(settings, workload));
 }
 
-/** The unseen questions that do not fit into the days after today. */
-export function countRequiredToday(settings: PaceSettings, workload: Workload): number {
-  return Math.max(0, workload.unseenCount - (workload.studyDayCount - 1) * getPace(settings));
+/** The unseen questions that do not fit into the study days after today. */
+function countRequiredToday(settings: PaceSettings, workload: Workload): number {
+  return Math.max(0, workload.unseenCount - (workload.daysUntilExam - 1) * getPace(settings));
 }
 
-export function countUncovered(settings: PaceSettings, workload: Workload): number {
-  return Math.max(
-    0,
-    countRequiredToday(settings, workload) - getRemainingPace(settings, workload.usage),
-  );
+/** 0 on the exam date, when no pace can change the coverage any more. */
+function countUncovered(settings: PaceSettings, workload: Workload): number {
+  return workload.daysUntilExam === 0
+    ? 0
+    : Math.max(0, countRequiredToday(settings, workload) - countAllowedToday(settings, workload));
+}
+
+/**
+ * How many unseen questions today's practice holds, so that following the plan does what the pace
+ * warning says: it covers every question without a warning, and keeps to the stated pace with one.
+ */
+export function getUnseenRange(
+  settings: PaceSettings,
+  workload: Workload,
+): { min: number; max: number } {
+  if (countUncovered(settings, workload) > 0) {
+    const allowedCount = countAllowedToday(settings, workload);
+    return { min: allowedCount, max: allowedCount };
+  }
+  const min = workload.daysUntilExam === 0 ? 0 : countRequiredToday(settings, workload);
+  return { min, max: workload.unseenCount };
 }
 
 function findLowestValue(min: number, max: number, predicate: (value: number) => boolean): number {

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { getActiveCards, getCard, type Progress } from '../progress/progress';
 import type { Area, Question, Topic } from '../questions/question';
 import type { QuestionBank } from '../questions/questionBank';
-import { getElapsedDays } from '../scheduling/card';
+import { getElapsedDays, getMemoryState } from '../scheduling/card';
 import { toPercent } from '../statistics/accuracy';
 import { getCorrectProbability, getQuestionWeight, getRecallProbability } from './expectedScore';
 
@@ -34,7 +34,7 @@ export function getReadiness(
 ): Readiness {
   const getLostScore = (question: Question): number => {
     const card = getCard(progress, question.id);
-    const recallProbability = getRecallProbability(card, getElapsedDays(card, now));
+    const recallProbability = getRecallProbability(getMemoryState(card), getElapsedDays(card, now));
     return getQuestionWeight(bank, question) * (1 - getCorrectProbability(recallProbability));
   };
   const topicLosses = bank.topics.map(topic => ({

@@ -1,14 +1,18 @@
 import countBy from 'lodash/countBy';
 
-import { getCard, type Progress } from '../progress/progress';
+import { getActiveCards, getCard, type Progress } from '../progress/progress';
+import type { QuestionBank } from '../questions/questionBank';
 import { getNewCardUsage } from '../study/newCards';
 import { getStartOfDay, toLocalDate } from '../time/localDate';
 
-/** What the learner has already done today, in any kind of session. */
-export interface DailyUsage {
-  answerCount: number;
-  /** Questions that were answered for the first time. */
-  introducedCount: number;
+/** What is left before the exam, and what the learner has done today in any kind of session. */
+export interface Workload {
+  /** Also the number of study days: today and each later day before the exam date. */
+  daysUntilExam: number;
+  unseenCount: number;
+  answeredTodayCount: number;
+  /** Questions that were answered for the first time today. */
+  introducedTodayCount: number;
 }
 
 /** A card was introduced today when today's logs account for all of its repetitions. */
@@ -23,12 +27,19 @@ function countIntroducedCards(progress: Progress, now: number): number {
   ).length;
 }
 
-export function getDailyUsage(progress: Progress, now: number): DailyUsage {
+export function getWorkload(
+  progress: Progress,
+  bank: QuestionBank,
+  now: number,
+  daysUntilExam: number,
+): Workload {
   const today = toLocalDate(now);
   return {
-    answerCount: progress.dailyTotals[today]?.answerCount ?? 0,
+    daysUntilExam,
+    unseenCount: getActiveCards(progress, bank).filter(card => card.state === 'new').length,
+    answeredTodayCount: progress.dailyTotals[today]?.answerCount ?? 0,
     // `recentLogs` can lack the start of a long day, and `newCardUsage` counts only reviews.
-    introducedCount: Math.max(
+    introducedTodayCount: Math.max(
       countIntroducedCards(progress, now),
       getNewCardUsage(progress, today).count,
     ),
