@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -7,10 +8,10 @@ import { createThemedStyles, radii, spacing } from '../../../theme';
 import { textVariants } from '../../../theme/typography';
 import { AppText } from '../../atoms/AppText';
 import { HorizontalScroller } from './HorizontalScroller';
-import { layOutColumns, type TableColumn } from './tableLayout';
+import { CELL_PADDING, fitColumns, measureColumns, type TableColumn } from './tableLayout';
 
-const CELL_PADDING = 6;
 const ROW_PADDING = 6;
+const BORDER_WIDTH = 1;
 
 interface TableRowProps {
   cells: string[];
@@ -42,22 +43,24 @@ function TableRow({ cells, columns, isHeader = false }: TableRowProps): ReactEle
   );
 }
 
-export function Table({ figure }: { figure: TableFigure }): ReactElement {
+interface TableProps {
+  figure: TableFigure;
+  /** In a wrapping row, the table shares a line with others if no cell then has to wrap. */
+  isInRow?: boolean;
+}
+
+export function Table({ figure, isInRow = false }: TableProps): ReactElement {
   const styles = useStyles();
   const localize = useLocalize();
   const { fontScale } = useWindowDimensions();
   const caption = figure.caption === undefined ? undefined : localize(figure.caption);
   const header = figure.header.map(localize);
   const rows = figure.rows.map(row => row.map(localize));
+  const measures = measureColumns(header, rows, textVariants.note.fontSize * fontScale);
+  const unwrappedWidth = sumBy(measures, 'maxWidth') + 2 * (ROW_PADDING + BORDER_WIDTH);
 
   function renderRows(viewportWidth: number): ReactElement {
-    const columns = layOutColumns({
-      header,
-      rows,
-      availableWidth: viewportWidth - 2 * ROW_PADDING,
-      fontSize: textVariants.note.fontSize * fontScale,
-      cellPadding: 2 * CELL_PADDING,
-    });
+    const columns = fitColumns(measures, viewportWidth - 2 * ROW_PADDING);
     return (
       <View role="table" aria-label={caption}>
         <TableRow cells={header} columns={columns} isHeader />
@@ -69,7 +72,7 @@ export function Table({ figure }: { figure: TableFigure }): ReactElement {
   }
 
   return (
-    <View style={styles.figure}>
+    <View style={[styles.figure, isInRow && [styles.rowItem, { width: unwrappedWidth }]]}>
       {caption !== undefined && (
         <AppText variant="note" weight="bold" color="secondaryText" style={styles.caption}>
           {caption}
@@ -84,11 +87,12 @@ export function Table({ figure }: { figure: TableFigure }): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   figure: { gap: spacing.xs },
+  rowItem: { flexGrow: 1, maxWidth: '100%' },
   caption: { paddingHorizontal: spacing.xs },
   frame: {
     overflow: 'hidden',
     borderRadius: radii.sm,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },

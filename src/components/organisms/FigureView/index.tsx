@@ -28,14 +28,21 @@ export function FigureView({ figure }: { figure: Figure }): ReactElement {
     case 'group':
       return (
         <View style={styles.group}>
-          {figure.figures.map((child, index) => (
-            <FigureView key={index} figure={child} />
-          ))}
+          {figure.figures.map((child, index) =>
+            child.type === 'table' ? (
+              <Table key={index} figure={child} isInRow />
+            ) : (
+              <View key={index} style={styles.fullWidth}>
+                <FigureView figure={child} />
+              </View>
+            ),
+          )}
         </View>
       );
   }
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.md },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  fullWidth: { width: '100%' },
 });

@@ -1,36 +1,29 @@
 import sumBy from 'lodash/sumBy';
 
-// React Native cannot measure text before layout. These widths, in em, err on the wide side.
-const FULL_WIDTH_EM = 1;
-const WIDE_EM = 0.95;
-const CAPITAL_EM = 0.7;
-const DEFAULT_EM = 0.6;
-const NARROW_EM = 0.36;
+/**
+ * Advance widths, in em, near the widest of each class in the bundled bold fonts. Any other
+ * character takes 1 em. React Native cannot measure text before layout.
+ */
+const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
+  [/[ ijlI.,:;']/, 0.33],
+  [/[-/()]/, 0.39],
+  [/[frt]/, 0.44],
+  [/[acegksvxyz]/, 0.6],
+  [/\d/, 0.63],
+  [/[bdhnopqu]/, 0.65],
+  [/[A-LN-VX-Z]/, 0.78],
+];
 
-/** Japanese can break anywhere, but a line shorter than this many characters is hard to read. */
-const MIN_JAPANESE_LINE_LENGTH = 4;
-
-const SEGMENT_PATTERN = new RegExp(
-  `[\\u3000-\\uffff]{1,${MIN_JAPANESE_LINE_LENGTH}}|[!-\\u2fff]+`,
-  'g',
-);
+/** A fraction, a word or number with its Japanese unit, or up to four Japanese characters. */
+const SEGMENT_PATTERN = /\d+ \/ \d+|[!-\u2fff]+[\u4e00-\u9fff]{0,2}|[\u3000-\uffff]{1,4}/g;
 
 function getCharacterWidth(character: string): number {
-  if (/[^ -ÿ]/.test(character)) {
-    return FULL_WIDTH_EM;
-  }
-  if (/[mwMW%@]/.test(character)) {
-    return WIDE_EM;
-  }
-  if (/[ fijlrtI.,:;'()/-]/.test(character)) {
-    return NARROW_EM;
-  }
-  return /[A-Z]/.test(character) ? CAPITAL_EM : DEFAULT_EM;
+  return CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? 1;
 }
 
 /** Estimates the width of `text` on one line. */
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return Math.ceil(sumBy([...text], getCharacterWidth) * fontSize);
+  return Math.floor(sumBy([...text], getCharacterWidth) * fontSize) + 1;
 }
 
 /** Estimates the narrowest width at which `text` wraps without breaking a word. */

@@ -15,6 +15,7 @@ const BAND_FILL = 0.8;
 const MIN_SLOT_WIDTH = 12;
 const MAX_SLOT_WIDTH = 64;
 const BAR_GAP = 4;
+const MIN_GROUP_GAP = 8;
 
 export function BarChart({ figure }: { figure: CategoryChartFigure }): ReactElement {
   const { series, yAxis, showValues = false } = figure;
@@ -23,7 +24,8 @@ export function BarChart({ figure }: { figure: CategoryChartFigure }): ReactElem
   const minSlotWidth = showValues
     ? getValueWidth(series.flatMap(({ values }) => values))
     : MIN_SLOT_WIDTH;
-  const minBandWidth = Math.max(getNameWidth(names), series.length * minSlotWidth);
+  const groupGap = series.length > 1 ? MIN_GROUP_GAP : 0;
+  const minBandWidth = Math.max(getNameWidth(names), series.length * minSlotWidth + groupGap);
   // Bars start at zero, or at the nearest end of an axis that leaves zero out.
   const baseValue = clamp(0, Math.min(...yAxis.ticks), Math.max(...yAxis.ticks));
 

@@ -7,7 +7,7 @@ import { spacing, useTheme } from '../../../../theme';
 import { ChartFrame, type Plot } from './ChartFrame';
 import { spreadPositions } from './labelLayout';
 import { CategoryLabels, MarkLayer, ValueLabel } from './PlotLayers';
-import { getBandCenter, type Scale } from './scales';
+import { getBandCenter } from './scales';
 import { MARKER_RADIUS, useSeriesColor } from './seriesMarks';
 import { useLabelMetrics } from './useLabelMetrics';
 
@@ -17,14 +17,14 @@ const WHISKER_CAP_WIDTH = 20;
 interface BoxProps {
   box: BoxSummary;
   x: number;
-  getY: Scale;
+  plot: Plot;
 }
 
 function getDescendingValues({ min, q1, median, q3, max, outliers = [] }: BoxSummary): number[] {
   return [...new Set([min, q1, median, q3, max, ...outliers])].sort((a, b) => b - a);
 }
 
-function Box({ box, x, getY }: BoxProps): ReactElement {
+function Box({ box, x, plot: { getY } }: BoxProps): ReactElement {
   const { colors } = useTheme();
   const left = x - BOX_WIDTH / 2;
   const getCapPath = (value: number): string =>
@@ -50,10 +50,10 @@ function Box({ box, x, getY }: BoxProps): ReactElement {
   );
 }
 
-function BoxValues({ box, x, getY }: BoxProps): ReactElement[] {
+function BoxValues({ box, x, plot: { getY, height } }: BoxProps): ReactElement[] {
   const { lineHeight } = useLabelMetrics();
   const values = getDescendingValues(box);
-  const positions = spreadPositions(values.map(getY), lineHeight);
+  const positions = spreadPositions(values.map(getY), lineHeight, height);
   return values.map((value, index) => (
     <ValueLabel
       key={value}
@@ -77,7 +77,7 @@ export function BoxChart({ figure }: { figure: BoxChartFigure }): ReactElement {
     const boxProps = boxes.map((box, index) => ({
       box,
       x: getBandCenter(index, boxes.length, plot.width),
-      getY: plot.getY,
+      plot,
     }));
     return (
       <>

@@ -66,7 +66,7 @@ function GridLines({ ticks, getY, width, height }: AxisProps & Plot): ReactEleme
           x2={width}
           y1={getY(tick)}
           y2={getY(tick)}
-          stroke={index === 0 ? colors.strongBorder : colors.track}
+          stroke={index === 0 || tick === 0 ? colors.strongBorder : colors.track}
         />
       ))}
     </Svg>
@@ -84,16 +84,16 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
   const { ticks, label } = figure.yAxis;
 
   const axisHeight = Math.max(MIN_AXIS_HEIGHT, (ticks.length - 1) * MIN_TICK_SPACING * lineHeight);
-  // A value label fits above the last tick, and half a tick label below the first.
-  const axisTop =
-    figure.type === 'scatter' || !figure.showValues ? lineHeight / 2 : lineHeight + spacing.xs;
-  const height = axisTop + axisHeight + spacing.sm;
+  const hasValueLabels = 'showValues' in figure && figure.showValues;
+  // Half a tick label, or a whole value label, fits above the last tick.
+  const axisTop = hasValueLabels ? lineHeight + spacing.xs : lineHeight / 2;
+  const height = axisTop + axisHeight + lineHeight / 2;
   const getY = createScale(figure.yAxis, axisTop + axisHeight, axisTop);
 
   function renderPlot(viewportWidth: number): ReactElement {
     const plot = { width: Math.max(viewportWidth, minPlotWidth), height, getY };
     return (
-      <View style={{ width: plot.width }}>
+      <View style={[styles.plotContent, { width: plot.width }]}>
         <GridLines ticks={ticks} {...plot} />
         {children(plot)}
       </View>
@@ -124,4 +124,5 @@ const styles = StyleSheet.create({
   body: { flexDirection: 'row', gap: spacing.sm },
   tickLabels: { alignItems: 'flex-end' },
   plot: { flex: 1 },
+  plotContent: { overflow: 'hidden' },
 });

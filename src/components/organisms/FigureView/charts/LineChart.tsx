@@ -24,7 +24,7 @@ export function LineChart({ figure }: { figure: CategoryChartFigure }): ReactEle
       values.map((value, index) => {
         const y = plot.getY(value);
         const isLabelBelow =
-          isValley(values.map(plot.getY), index) && y + labelOffset < lowestLabelY;
+          isValley(values.map(plot.getY), index, lineHeight) && y + labelOffset < lowestLabelY;
         return {
           value,
           x: getBandCenter(index, names.length, plot.width),

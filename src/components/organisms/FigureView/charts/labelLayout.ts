@@ -1,14 +1,18 @@
+import clamp from 'lodash/clamp';
 import mean from 'lodash/mean';
 
 /**
- * Moves ascending `positions` apart to at least `minDistance`. Labels that collide form a cluster,
- * which stays centered on the positions that it labels.
+ * Moves the ascending centers of labels apart so that none overlaps another or leaves 0 to `limit`.
+ * Labels that collide form a cluster, which stays centered on the positions that it labels.
  */
-export function spreadPositions(positions: number[], minDistance: number): number[] {
-  const spreadCluster = (cluster: number[]): number[] =>
-    cluster.map((_, index) => mean(cluster) + (index - (cluster.length - 1) / 2) * minDistance);
+export function spreadPositions(positions: number[], labelSize: number, limit: number): number[] {
+  function spreadCluster(cluster: number[]): number[] {
+    const clusterSize = cluster.length * labelSize;
+    const start = clamp(mean(cluster) - clusterSize / 2, 0, limit - clusterSize);
+    return cluster.map((_, index) => start + (index + 0.5) * labelSize);
+  }
   const isColliding = (first: number[], second: number[]): boolean =>
-    Math.min(...spreadCluster(second)) - Math.max(...spreadCluster(first)) < minDistance;
+    Math.min(...spreadCluster(second)) - Math.max(...spreadCluster(first)) < labelSize;
 
   const clusters: number[][] = [];
   for (const position of positions) {
@@ -21,13 +25,11 @@ export function spreadPositions(positions: number[], minDistance: number): numbe
   return clusters.flatMap(spreadCluster);
 }
 
-/** Whether a line dips at `index` of its y coordinates, so that a label is clear only below it. */
-export function isValley(yCoordinates: number[], index: number): boolean {
+/** Whether a line dips at `index` and climbs steeply enough to cross a label above the point. */
+export function isValley(yCoordinates: number[], index: number, labelHeight: number): boolean {
   const [previous, current, next] = [-1, 0, 1].map(offset => yCoordinates[index + offset]);
-  return (
-    previous !== undefined &&
-    current !== undefined &&
-    next !== undefined &&
-    current > (previous + next) / 2
-  );
+  if (previous === undefined || current === undefined || next === undefined) {
+    return false;
+  }
+  return current > (previous + next) / 2 && current - Math.min(previous, next) > labelHeight;
 }

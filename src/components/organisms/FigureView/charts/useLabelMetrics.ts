@@ -10,7 +10,7 @@ export interface LabelMetrics {
   lineHeight: number;
   /** The width that fits any of `values` on one line, with a gap to the next label. */
   getValueWidth(values: number[]): number;
-  /** The width that fits any of `names` without breaking a word, with a gap to the next label. */
+  /** The width that fits any of `names` without breaking a word. */
   getNameWidth(names: string[]): number;
 }
 
@@ -23,7 +23,6 @@ export function useLabelMetrics(): LabelMetrics {
     getValueWidth: values =>
       spacing.xs +
       Math.max(...values.map(value => estimateTextWidth(formatValue(value), fontSize))),
-    getNameWidth: names =>
-      spacing.xs + Math.max(...names.map(name => estimateWrappedWidth(name, fontSize))),
+    getNameWidth: names => Math.max(...names.map(name => estimateWrappedWidth(name, fontSize))),
   };
 }
