@@ -35,6 +35,7 @@ export const lightColors = {
   onAction: '#FFFFFF',
   accent: LIME,
   onAccent: DEEP_NAVY,
+  accentGlow: 'rgba(148, 194, 60, 0.2)',
 
   success: '#1E7336',
   onSuccess: '#FFFFFF',

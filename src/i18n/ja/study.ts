@@ -30,7 +30,7 @@ export const study: JapaneseTable<typeof english> = {
     accuracy: '正答率',
     missedTitle: '間違えた問題',
     challengeTitle: 'チャレンジ達成！',
-    streakUnit_other: '日連続',
+    streakUnit: '日連続',
     firstDayMessage: '1日目を達成しました。明日も5問で、2日連続です。',
     recordMessage: '自己ベストです。明日も続けましょう。',
     streakMessage: '明日も解けば{{nextDay}}日連続。自己ベストは{{best}}日です。',

@@ -1,0 +1,19 @@
+import { PREVIEW_STATE_KEY } from '../../../dev/previewState';
+import { chooseAnswer, pressButton } from '../../../e2e/preview';
+import { defineScene } from '../scene';
+
+defineScene('failed save', 'freshInstall', async ({ page, t, language, capture }) => {
+  await pressButton(page, t('home.review.start'));
+  await page.evaluate(key => localStorage.setItem(key, '{"failsWrites":true}'), PREVIEW_STATE_KEY);
+  await chooseAnswer(page, { language });
+  await capture('save-error');
+});
+
+defineScene('failed load', 'freshInstall', async ({ page, capture }) => {
+  await page.evaluate(() => localStorage.setItem('teichaku/settings', '{'));
+  await page.reload();
+  await capture('load-error-settings');
+  await page.evaluate(() => localStorage.setItem('teichaku/progress', '{'));
+  await page.reload();
+  await capture('load-error');
+});

@@ -1,0 +1,61 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { createThemedStyles } from '../../theme';
+import { TapGuard } from '../atoms/TapGuard';
+
+interface ModalLayerProps {
+  'aria-label': string;
+  /** Called by the scrim, Android back and the VoiceOver escape gesture. */
+  onDismiss: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A scrim over the app, open while it is mounted and its screen is in front. */
+export function ModalLayer({
+  onDismiss,
+  style,
+  children,
+  'aria-label': label,
+}: ModalLayerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      visible={useIsFocused()}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <TapGuard style={[styles.content, style]} onAccessibilityEscape={onDismiss}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={onDismiss}
+          />
+          {children}
+        </TapGuard>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+export function MockExamWatcher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookmarksScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HeatmapScreen(): null {
+  return null;
+}

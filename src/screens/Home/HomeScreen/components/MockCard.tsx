@@ -1,0 +1,3 @@
+export function MockCard(): null {
+  return null;
+}

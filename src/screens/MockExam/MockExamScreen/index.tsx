@@ -1,0 +1,3 @@
+export function MockExamScreen(): null {
+  return null;
+}

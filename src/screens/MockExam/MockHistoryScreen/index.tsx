@@ -1,0 +1,3 @@
+export function MockHistoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MockResultScreen(): null {
+  return null;
+}

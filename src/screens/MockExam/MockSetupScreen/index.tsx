@@ -1,0 +1,3 @@
+export function MockSetupScreen(): null {
+  return null;
+}

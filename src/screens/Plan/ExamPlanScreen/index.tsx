@@ -1,0 +1,3 @@
+export function ExamPlanScreen(): null {
+  return null;
+}
