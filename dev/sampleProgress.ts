@@ -18,6 +18,7 @@ import {
 import { createSeededRandom } from '../test/random';
 
 const STUDY_DAY_COUNT = 14;
+const REVIEW_DAY_COUNT = 9;
 const SKIPPED_DAYS_AGO = [5, 6];
 const MOCK_DAYS_AGO = [10, 7, 4, 2];
 const WEAK_TOPIC_IDS = ['hypothesis-testing', 'math-basics', 'ethics-privacy', 'sql'];
@@ -80,8 +81,10 @@ export async function storeSampleProgress(services: Services): Promise<void> {
   for (let daysAgo = STUDY_DAY_COUNT; daysAgo > 0; daysAgo -= 1) {
     learner.now = addDays(services.clock.now(), -daysAgo).setHours(20, 0, 0, 0);
     if (!SKIPPED_DAYS_AGO.includes(daysAgo)) {
-      learner.completeSession({ kind: 'review' });
       learner.completeSession({ kind: 'daily' });
+      if (daysAgo <= REVIEW_DAY_COUNT) {
+        learner.completeSession({ kind: 'review' });
+      }
     }
     if (MOCK_DAYS_AGO.includes(daysAgo)) {
       learner.completeMock();

@@ -20,8 +20,8 @@ export interface AppTextProps extends TextProps {
   color?: ColorName;
   /** Overrides the weight of `variant`. */
   weight?: FontWeight;
-  /** `figures` uses the Latin face with tabular digits in both languages. */
-  font?: 'language' | 'figures' | 'monospace';
+  /** `figures` is the Latin face in both languages; `tabular` adds equal-width digits, for a timer. */
+  font?: 'language' | 'figures' | 'tabular' | 'monospace';
   centered?: boolean;
 }
 
@@ -65,7 +65,7 @@ export function AppText({
       style={[
         variantStyles[language][variant],
         { color: colors[color], fontFamily },
-        font === 'figures' && styles.tabular,
+        font === 'tabular' && styles.tabular,
         centered && styles.centered,
         style,
       ]}
