@@ -47,10 +47,6 @@ function isReviewedUnderWrongClock({ lastReview }: Card, now: number): boolean {
   );
 }
 
-export function isDue(card: Card, now: number): boolean {
-  return card.state !== 'new' && (card.due <= now || isReviewedUnderWrongClock(card, now));
-}
-
 export function isAnsweredToday(card: Card, now: number): boolean {
   return (
     card.state !== 'new' && getElapsedDays(card, now) === 0 && !isReviewedUnderWrongClock(card, now)
@@ -63,4 +59,15 @@ export function isAnsweredToday(card: Card, now: number): boolean {
  */
 export function isAnsweredCorrectlyToday(card: Card, now: number): boolean {
   return card.state !== 'relearning' && isAnsweredToday(card, now);
+}
+
+export function isDue(card: Card, now: number): boolean {
+  if (card.state === 'new') {
+    return false;
+  }
+  // After a flight west, `due` can fall on the day of the last answer. No correct answer would
+  // reschedule the card on that day, so it waits for the next.
+  return card.due <= now
+    ? !isAnsweredCorrectlyToday(card, now)
+    : isReviewedUnderWrongClock(card, now);
 }

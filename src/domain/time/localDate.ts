@@ -42,8 +42,9 @@ export function countCalendarDays(fromTimestamp: number, toTimestamp: number): n
 
 /** The first millisecond of the local day that is `dayOffset` days after `timestamp`. */
 export function getStartOfDay(timestamp: number, dayOffset: number): number {
-  const date = new Date(timestamp);
-  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + dayOffset).getTime();
+  // Hours overflow into days on the local calendar, so this holds across a daylight saving change.
+  // It takes two time zone lookups, which dominate scheduling on Hermes; `date-fns` takes more.
+  return new Date(timestamp).setHours(24 * dayOffset, 0, 0, 0);
 }
 
 /** `daysSinceStored` is today minus the stored date. */
