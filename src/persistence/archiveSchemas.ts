@@ -5,18 +5,18 @@ import { ANSWER_SOURCES, LOG_RATINGS, type ReviewLog } from '../domain/progress/
 import { CHOICE_COUNT } from '../domain/questions/question';
 import { choiceIndexSchema, countSchema, idSchema, timestampSchema } from './fieldSchemas';
 
-export const reviewLogsSchema: v.GenericSchema<ReviewLog[]> = v.array(
-  v.object({
-    id: idSchema,
-    questionId: idSchema,
-    source: v.picklist(ANSWER_SOURCES),
-    chosenIndex: v.nullable(choiceIndexSchema),
-    correct: v.boolean(),
-    rating: v.picklist(LOG_RATINGS),
-    answeredAt: timestampSchema,
-    elapsedMs: countSchema,
-  }),
-);
+export const reviewLogSchema: v.GenericSchema<ReviewLog> = v.object({
+  id: idSchema,
+  questionId: idSchema,
+  source: v.picklist(ANSWER_SOURCES),
+  chosenIndex: v.nullable(choiceIndexSchema),
+  correct: v.boolean(),
+  rating: v.picklist(LOG_RATINGS),
+  answeredAt: timestampSchema,
+  elapsedMs: countSchema,
+});
+
+export const reviewLogsSchema = v.array(reviewLogSchema);
 
 export const mockItemSchema = v.object({
   questionId: idSchema,

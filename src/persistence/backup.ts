@@ -9,7 +9,7 @@ import type { ReviewLog } from '../domain/progress/reviewLog';
 import type { Preferences, Settings } from '../domain/settings/settings';
 import { toLocalDate } from '../domain/time/localDate';
 import type { JsonFile, PickedFile } from '../services/files';
-import { reviewLogsSchema, submittedMockSchema } from './archiveSchemas';
+import { reviewLogSchema, submittedMockSchema } from './archiveSchemas';
 import type { FullHistory } from './archiveStorage';
 import { timestampSchema } from './fieldSchemas';
 import { FORMAT_VERSION, isNewerFormat } from './formatVersion';
@@ -36,7 +36,13 @@ const backupSchema = v.object({
   exportedAt: timestampSchema,
   preferences: preferencesSchema,
   progress: v.omit(progressSchema, DERIVED_FIELDS),
-  mockAttempts: v.array(submittedMockSchema),
+  mockAttempts: v.pipe(
+    v.array(submittedMockSchema),
+    v.check(
+      attempts => new Set(attempts.map(({ id }) => id)).size === attempts.length,
+      'Invalid mock exams: repeated id',
+    ),
+  ),
   reviewLogs: v.array(v.unknown()),
 });
 
@@ -98,10 +104,12 @@ function parseBackupJson(fileText: string): unknown {
 async function validateLogs(values: unknown[], onProgress: ProgressCallback): Promise<ReviewLog[]> {
   const batches = chunk(values, LOG_BATCH_SIZE);
   const logs: ReviewLog[] = [];
+  const createError = (detail: string): BackupError =>
+    new BackupError('damaged', `reviewLogs.${logs.length}.${detail}`);
   for (const [batchIndex, batch] of batches.entries()) {
-    const createError = (detail: string): BackupError =>
-      new BackupError('damaged', `reviewLogs from index ${logs.length}, ${detail}`);
-    logs.push(...validateValue(reviewLogsSchema, batch, createError));
+    for (const value of batch) {
+      logs.push(validateValue(reviewLogSchema, value, createError));
+    }
     await onProgress((batchIndex + 1) / batches.length);
   }
   return logs;

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { Services } from '../services';
 import type { ErrorReport } from '../services/errorReportSender';
+import { createSerialQueue, type SerialQueue } from './serialQueue';
 import { ERROR_REPORTS_KEY } from './storageKeys';
 import { writeValue } from './storedValue';
 
@@ -31,8 +32,12 @@ const storedReportsSchema = v.fallback(
 /** Keeps the newest reports until the sender has delivered them. */
 export class ErrorReportQueue {
   private unsavedReports: ErrorReport[] = [];
+  private readonly enqueueDelivery = createSerialQueue();
 
-  constructor(private readonly services: Pick<Services, 'storage' | 'errorReportSender'>) {}
+  constructor(
+    private readonly services: Pick<Services, 'storage' | 'errorReportSender'>,
+    private readonly enqueueStorageTask: SerialQueue,
+  ) {}
 
   /** Holds `report` in memory until the next successful `flush`. */
   add(report: ErrorReport): void {
@@ -50,18 +55,34 @@ export class ErrorReportQueue {
 
   /** Stores the reports held in memory, then offers the whole queue to the sender. */
   async flush(): Promise<void> {
-    const { storage, errorReportSender } = this.services;
-    const storedReports = v.parse(storedReportsSchema, await storage.get(ERROR_REPORTS_KEY));
+    await this.enqueueStorageTask(() => this.storeUnsavedReports());
+    await this.enqueueDelivery(() => this.deliverStoredReports());
+  }
+
+  private async readStoredReports(): Promise<ErrorReport[]> {
+    return v.parse(storedReportsSchema, await this.services.storage.get(ERROR_REPORTS_KEY));
+  }
+
+  private async storeUnsavedReports(): Promise<void> {
     const addedReports = this.unsavedReports;
-    const reports = [...storedReports, ...addedReports].slice(-MAX_REPORT_COUNT);
     if (addedReports.length > 0) {
-      await writeValue(storage, ERROR_REPORTS_KEY, reports);
+      const reports = [...(await this.readStoredReports()), ...addedReports];
+      await writeValue(this.services.storage, ERROR_REPORTS_KEY, reports.slice(-MAX_REPORT_COUNT));
       this.unsavedReports = this.unsavedReports.filter(report => !addedReports.includes(report));
     }
-    const sentIds = reports.length > 0 ? await errorReportSender.send(reports) : [];
+  }
+
+  /** Sends outside the storage queue, so that a slow sender cannot hold back a save. */
+  private async deliverStoredReports(): Promise<void> {
+    const reports = await this.enqueueStorageTask(() => this.readStoredReports());
+    const sentIds = reports.length > 0 ? await this.services.errorReportSender.send(reports) : [];
     if (sentIds.length > 0) {
-      const unsentReports = reports.filter(report => !sentIds.includes(report.id));
-      await writeValue(storage, ERROR_REPORTS_KEY, unsentReports);
+      await this.enqueueStorageTask(() => this.removeStoredReports(sentIds));
     }
+  }
+
+  private async removeStoredReports(ids: string[]): Promise<void> {
+    const remainingReports = (await this.readStoredReports()).filter(({ id }) => !ids.includes(id));
+    await writeValue(this.services.storage, ERROR_REPORTS_KEY, remainingReports);
   }
 }

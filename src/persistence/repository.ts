@@ -1,4 +1,4 @@
-import type { SubmittedMock } from '../domain/mockExam/mockAttempt';
+import type { MockSummary, SubmittedMock } from '../domain/mockExam/mockAttempt';
 import type { ArchivedProgress } from '../domain/progress/archive';
 import { applyContentUpdate } from '../domain/progress/contentUpdate';
 import type { Progress } from '../domain/progress/progress';
@@ -35,6 +35,8 @@ export class Repository {
   /** The objects that storage is known to hold. Null makes the next save write that part. */
   private savedProgress: Progress | null = null;
   private savedSettings: Settings | null = null;
+  /** The mock history at the last removal of unreferenced keys. Null makes a removal due. */
+  private prunedMockSummaries: MockSummary[] | null = null;
   private hasLoadFailed = false;
 
   constructor(
@@ -59,20 +61,21 @@ export class Repository {
     const { storage } = this.services;
     const isProgressChanged = progress !== this.savedProgress;
     const isSettingsChanged = settings !== this.savedSettings;
-    const isMockHistoryChanged = progress.mockSummaries !== this.savedProgress?.mockSummaries;
 
     await writeArchive(storage, this.generation, archive);
-    if (isProgressChanged && isSettingsChanged) {
-      await this.writeProgress(this.generation, progress, settings);
+    if (isProgressChanged) {
+      await this.writeProgress(this.generation, progress, isSettingsChanged ? settings : null);
     }
     if (isSettingsChanged) {
       await writeValue(storage, SETTINGS_KEY, settings);
     }
-    if (isProgressChanged) {
-      await this.writeProgress(this.generation, progress, null);
-    }
-    if (isMockHistoryChanged) {
+    if (isProgressChanged && progress.mockSummaries !== this.prunedMockSummaries) {
       await removeUnreferencedKeys(storage, this.generation, progress);
+      this.prunedMockSummaries = progress.mockSummaries;
+    }
+    if (isProgressChanged && isSettingsChanged) {
+      // Last, because a launch that finds `pendingSettings` repeats every step above.
+      await this.writeProgress(this.generation, progress, null);
     }
     this.savedProgress = progress;
     this.savedSettings = settings;
@@ -86,6 +89,7 @@ export class Repository {
     const generation = this.services.ids.createUuid();
     this.savedProgress = null;
     this.savedSettings = null;
+    this.prunedMockSummaries = null;
     await writeArchive(this.services.storage, generation, snapshot.archive, onProgress);
     await this.writeProgress(generation, snapshot.progress, snapshot.settings);
     this.generation = generation;

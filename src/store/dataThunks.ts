@@ -9,24 +9,29 @@ import { StoredDataError } from '../persistence/storedValue';
 import { flushErrorReports, reportError } from './errorThunks';
 import { dataLoaded, loadFailed, saveSucceeded } from './events';
 import type { AppThunk } from './rootReducer';
-import { selectIsReady, selectProgress, selectSettings } from './selectors';
+import { selectIsReady, selectLoadStatus, selectProgress, selectSettings } from './selectors';
 import { saveFailed } from './statusSlice';
 
+/** Does nothing once the data is loaded: loading again would discard answers not yet saved. */
 export function loadData(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, repository, enqueueStorageTask }) => {
-    const result = await enqueueStorageTask(() => repository.load());
-    if (result.status === 'failed') {
-      const { error, progress, settings } = result;
-      const problem = error instanceof StoredDataError ? error.problem : 'unreadable';
-      dispatch(loadFailed({ problem, progress, settings }));
-      dispatch(reportError('load', error));
-    } else if (result.status === 'firstLaunch') {
-      const progress = createProgress(questionBank, services.clock.now());
-      dispatch(dataLoaded({ progress, settings: selectSettings(getState()) }));
-    } else {
-      dispatch(dataLoaded({ progress: result.progress, settings: result.settings }));
-    }
-  };
+  return (dispatch, getState, { services, repository, enqueueStorageTask }) =>
+    enqueueStorageTask(async () => {
+      if (selectIsReady(getState())) {
+        return;
+      }
+      const result = await repository.load();
+      if (result.status === 'failed') {
+        const { error, progress, settings } = result;
+        const problem = error instanceof StoredDataError ? error.problem : 'unreadable';
+        dispatch(loadFailed({ problem, progress, settings }));
+        dispatch(reportError('load', error));
+      } else if (result.status === 'firstLaunch') {
+        const progress = createProgress(questionBank, services.clock.now());
+        dispatch(dataLoaded({ progress, settings: selectSettings(getState()) }));
+      } else {
+        dispatch(dataLoaded({ progress: result.progress, settings: result.settings }));
+      }
+    });
 }
 
 /** Saves the state as it is when the queue reaches this task. Never rejects. */
@@ -51,11 +56,14 @@ export function saveChanges(): AppThunk<Promise<void>> {
     });
 }
 
-/** Recovers from a load in which only the settings were damaged. The progress is kept. */
+/** Keeps the progress of a load in which only the settings were damaged. Otherwise does nothing. */
 export function continueWithDefaultSettings(): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const state = getState();
-    dispatch(dataLoaded({ progress: selectProgress(state), settings: selectSettings(state) }));
+    const status = selectLoadStatus(state);
+    if (status.phase === 'failed' && status.isProgressIntact) {
+      dispatch(dataLoaded({ progress: selectProgress(state), settings: selectSettings(state) }));
+    }
     return dispatch(saveChanges());
   };
 }

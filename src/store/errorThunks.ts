@@ -5,10 +5,10 @@ import { selectIsReady, selectSettings } from './selectors';
 
 /** After a failed load nothing may be written, so reports then wait in memory. */
 export function flushErrorReports(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { errorReports, enqueueStorageTask }) => {
+  return async (_dispatch, getState, { errorReports }) => {
     if (selectIsReady(getState())) {
       // A failed flush has nowhere to be reported. Its reports stay queued for the next one.
-      await enqueueStorageTask(() => errorReports.flush()).catch(noop);
+      await errorReports.flush().catch(noop);
     }
   };
 }

@@ -23,11 +23,12 @@ export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAct
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 export function createAppStore(services: Services): AppStore {
+  const enqueueStorageTask = createSerialQueue();
   const dependencies: ThunkDependencies = {
     services,
     repository: new Repository(services, questionBank),
-    errorReports: new ErrorReportQueue(services),
-    enqueueStorageTask: createSerialQueue(),
+    errorReports: new ErrorReportQueue(services, enqueueStorageTask),
+    enqueueStorageTask,
   };
 
   const autosave = createListenerMiddleware<RootState, AppDispatch>();

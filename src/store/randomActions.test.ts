@@ -1,0 +1,194 @@
+import fc from 'fast-check';
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
+import uniqBy from 'lodash/uniqBy';
+
+import { createLargeHistory } from '../../dev/largeHistory';
+import { NOW } from '../../test/builders';
+import { launchDevice } from '../../test/TestDevice';
+import { DAY_MS, HOUR_MS, setTimeZone } from '../../test/time';
+import { questionBank } from '../content';
+import { countLogs } from '../domain/progress/archive';
+import { getCurrentItem } from '../domain/study/session';
+import { toLocalDate } from '../domain/time/localDate';
+import { resetProgress, saveChanges } from './dataThunks';
+import { mockAttemptDeleted, mockDiscarded } from './historySlice';
+import { submitMock, syncMockClock } from './mockThunks';
+import { undoRequested } from './sessionSlice';
+import { advanceSession, rateCurrentAnswer, startSession } from './studyThunks';
+
+/** A dozen further logs close the first chunk. */
+const HISTORY = createLargeHistory({ logCount: 240, studyDayCount: 2, mockCount: 1, now: NOW });
+const PARAMETERS = { seed: 20270110, numRuns: 30 };
+const TIME_ZONES = ['Asia/Tokyo', 'America/Los_Angeles', 'Pacific/Kiritimati'];
+const REQUESTS = [
+  { kind: 'review' },
+  { kind: 'daily' },
+  { kind: 'weakTopics' },
+  { kind: 'topic', topicId: 'sql' },
+];
+
+/** Each step takes the device and the value drawn for it. */
+const STEPS = {
+  async study(device, { request, ratings }) {
+    await device.dispatch(startSession(request));
+    await STEPS.answer(device, ratings);
+  },
+  async answer(device, ratings) {
+    for (const rating of ratings) {
+      if (getCurrentItem(device.state.session) !== undefined) {
+        await device.chooseAnswer(rating !== 'again');
+        device.store.dispatch(rateCurrentAnswer(rating));
+        await device.dispatch(advanceSession());
+      }
+    }
+  },
+  async undo(device) {
+    device.store.dispatch(undoRequested());
+    await device.dispatch(rateCurrentAnswer('easy'));
+  },
+  answerMock: (device, count) => device.answerMock(count),
+  submitMock: device => device.dispatch(submitMock()),
+  discardMock: device => device.dispatch(mockDiscarded()),
+  deleteMock: device =>
+    device.dispatch(mockAttemptDeleted({ attemptId: device.progress.mockSummaries[0]?.id })),
+  async moveClock(device, offsetMs) {
+    device.now += offsetMs;
+    await device.dispatch(syncMockClock());
+  },
+  moveTimeZone: (_device, timeZone) => setTimeZone(timeZone),
+  failWrites(device, remainingWriteCount) {
+    device.storage.maxWriteCount = device.storage.writeCount + remainingWriteCount;
+  },
+  async relaunch(device) {
+    const { status, history, settings } = device.state;
+    device.storage.maxWriteCount = Infinity;
+    await device.launch();
+    expect(device.state.status.load).toEqual({ phase: 'ready' });
+    if (!status.hasSaveFailed) {
+      expect(device.progress).toEqual(history.progress);
+      expect(device.state.settings).toEqual(settings);
+    }
+  },
+  reset: device => Promise.allSettled([device.dispatch(resetProgress())]),
+  restore: async device => Promise.allSettled([device.restoreText(await device.exportText())]),
+};
+
+function createStep(name, valueArbitrary = fc.constant(null), weight = 1) {
+  return { arbitrary: fc.tuple(fc.constant(name), valueArbitrary), weight };
+}
+
+const ratingsArbitrary = fc.array(fc.constantFrom('again', 'hard', 'good', 'easy'), {
+  maxLength: 8,
+});
+const studyArbitrary = fc.record({
+  request: fc.constantFrom(...REQUESTS),
+  ratings: ratingsArbitrary,
+});
+const clockOffsetArbitrary = fc.oneof(
+  fc.integer({ min: -HOUR_MS, max: HOUR_MS }),
+  fc.integer({ min: -3, max: 3 }).map(dayCount => dayCount * DAY_MS),
+  fc.constantFrom(-400 * DAY_MS, 400 * DAY_MS),
+);
+
+const COMMON_STEPS = [
+  createStep('study', studyArbitrary, 6),
+  createStep('answer', ratingsArbitrary, 2),
+  createStep('undo'),
+  createStep('answerMock', fc.nat(12), 2),
+  createStep('submitMock', undefined, 2),
+  createStep('discardMock'),
+  createStep('deleteMock'),
+  createStep('moveClock', clockOffsetArbitrary, 4),
+  createStep('failWrites', fc.nat(4), 2),
+  createStep('relaunch', undefined, 3),
+  createStep('restore'),
+];
+
+/** Runs random steps, ends each run with a retry and a relaunch, and passes the device to `check`. */
+function assertAfterSteps(stepArbitraries, check, history = HISTORY) {
+  const stepsArbitrary = fc.array(fc.oneof(...stepArbitraries), { minLength: 15, maxLength: 25 });
+  return fc.assert(
+    fc.asyncProperty(stepsArbitrary, async steps => {
+      setTimeZone('Asia/Tokyo');
+      const device = await launchDevice(history);
+      for (const [name, value] of steps) {
+        await STEPS[name](device, value);
+      }
+      device.storage.maxWriteCount = Infinity;
+      await device.dispatch(saveChanges());
+      await STEPS.relaunch(device);
+      check(device.progress, (await device.readAllData()).reviewLogs);
+    }),
+    PARAMETERS,
+  );
+}
+
+function recountResults(logs, getKey, windowSize) {
+  return mapValues(groupBy(logs, getKey), group => ({
+    attemptCount: group.length,
+    recentResults: group.slice(-windowSize).map(log => log.correct),
+  }));
+}
+
+function getLogDate(log) {
+  return toLocalDate(log.answeredAt);
+}
+
+describe('after random actions, clock jumps, write failures and relaunches', () => {
+  it('loads finite cards and every log once, also across time zones and resets', async () => {
+    const steps = [
+      ...COMMON_STEPS,
+      createStep('moveTimeZone', fc.constantFrom(...TIME_ZONES), 2),
+      createStep('reset'),
+    ];
+    await assertAfterSteps(steps, (progress, logs) => {
+      const numbers = Object.values(progress.cards).flatMap(card => [
+        card.stability,
+        card.difficulty,
+        card.due,
+      ]);
+      expect(numbers.every(Number.isFinite)).toBe(true);
+      expect(logs).toHaveLength(countLogs(progress));
+      expect(uniqBy(logs, 'id')).toHaveLength(logs.length);
+    });
+  });
+
+  it('has summaries that equal a recount of the full log', async () => {
+    await assertAfterSteps(COMMON_STEPS, (progress, logs) => {
+      const getTopicId = log => questionBank.getQuestion(log.questionId).topicId;
+      const getDailyCounts = field => pickBy(mapValues(progress.dailyTotals, field));
+      const correctLogs = logs.filter(log => log.correct);
+      const scheduledLogs = logs.filter(log => log.rating !== 'none');
+      expect(progress.topicResults).toEqual(recountResults(logs, getTopicId, 20));
+      expect(progress.questionResults).toEqual(recountResults(logs, 'questionId', 5));
+      expect(getDailyCounts('answerCount')).toEqual(countBy(logs, getLogDate));
+      expect(getDailyCounts('correctCount')).toEqual(countBy(correctLogs, getLogDate));
+      expect(pickBy(mapValues(progress.cards, 'reps'))).toEqual(
+        countBy(scheduledLogs, 'questionId'),
+      );
+    });
+  });
+
+  it('has introduced at most 10 cards a day in reviews, while the clock only advances', async () => {
+    const reviewArbitrary = fc.record({
+      request: fc.constant({ kind: 'review' }),
+      ratings: ratingsArbitrary,
+    });
+    const steps = [
+      createStep('study', reviewArbitrary, 6),
+      createStep('answer', ratingsArbitrary, 3),
+      createStep('undo'),
+      createStep('moveClock', fc.nat(DAY_MS), 2),
+      createStep('failWrites', fc.nat(4)),
+      createStep('relaunch', undefined, 2),
+    ];
+    const checkNewLimit = (_progress, logs) => {
+      const newCounts = Object.values(countBy(uniqBy(logs, 'questionId'), getLogDate));
+      expect(Math.max(...newCounts)).toBeLessThanOrEqual(10);
+    };
+    await assertAfterSteps(steps, checkNewLimit, {});
+  });
+});
