@@ -16,6 +16,8 @@ const VARIANT_COLORS = {
   accent: { background: 'accent', content: 'onAccent' },
   filled: { background: 'action', content: 'onAction' },
   tinted: { background: 'tint', content: 'text' },
+  /** For a tinted panel. */
+  surface: { background: 'surface', content: 'text' },
   danger: { background: 'danger', content: 'onDanger' },
   text: { background: null, content: 'secondaryText' },
   onNavy: { background: 'navyControl', content: 'onNavy' },

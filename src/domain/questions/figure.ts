@@ -69,7 +69,7 @@ export type ChartFigure = CategoryChartFigure | ScatterChartFigure | BoxChartFig
 
 export type SingleFigure = TableFigure | CodeFigure | ChartFigure;
 
-/** Figures shown one under another, such as a table and the query that reads it. */
+/** Figures shown together, such as a table and the query that reads it. */
 export interface FigureGroup {
   type: 'group';
   figures: SingleFigure[];

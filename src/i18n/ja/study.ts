@@ -18,8 +18,8 @@ export const study: JapaneseTable<typeof english> = {
   ratings: { hard: '難しい', good: '普通', easy: '簡単' },
   interval_other: '{{count}}日後',
   ratingLabel: '{{rating}}、次の復習は{{interval}}',
-  repeatsInSession: 'このあともう一度出題します',
-  repeatsToday: '今日の復習でもう一度出題します',
+  repeatsInSession: 'あとでもう一度出題',
+  repeatsToday: '今日の復習で再出題',
   scheduleUnchanged: '今日は学習済みです',
   next: '次へ',
   summary: {

@@ -32,7 +32,7 @@ function TableRow({ cells, columns, isHeader = false }: TableRowProps): ReactEle
           <AppText
             variant="note"
             weight={isHeader || index === 0 ? 'bold' : 'regular'}
-            font={isNumeric && !isHeader ? 'figures' : 'language'}
+            font={isNumeric && !isHeader ? 'tabular' : 'language'}
             style={isNumeric && styles.numeric}
           >
             {cells[index]}

@@ -22,6 +22,7 @@ interface QuestionViewProps {
   isRevealed: boolean;
   onChoose?: (choiceIndex: number) => void;
   correctChoiceRef?: Ref<View>;
+  explanationRef?: Ref<View>;
 }
 
 function Explanation({ text }: { text: string }): ReactElement {
@@ -49,6 +50,7 @@ export function QuestionView({
   isRevealed,
   onChoose,
   correctChoiceRef,
+  explanationRef,
 }: QuestionViewProps): ReactElement {
   const localize = useLocalize();
   const getStatus = (choiceIndex: number): ChoiceStatus => {
@@ -63,7 +65,7 @@ export function QuestionView({
   return (
     <View style={styles.container}>
       <Stem stem={question.stem} />
-      {question.figure && <FigureView figure={question.figure} />}
+      {question.figure && <FigureView key={question.id} figure={question.figure} />}
       <View role="radiogroup" style={styles.choices}>
         {choiceOrder.map((choiceIndex, position) => (
           <View
@@ -82,7 +84,11 @@ export function QuestionView({
           </View>
         ))}
       </View>
-      {isRevealed && <Explanation text={localize(question.explanation)} />}
+      {isRevealed && (
+        <View ref={explanationRef} collapsable={false}>
+          <Explanation text={localize(question.explanation)} />
+        </View>
+      )}
     </View>
   );
 }

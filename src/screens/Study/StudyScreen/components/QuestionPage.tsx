@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -51,7 +51,11 @@ function QuestionBody({ session, item }: QuestionPageProps): ReactElement {
   const cardState = useAppSelector(state => getCard(selectProgress(state), question.id).state);
   const answer = getCurrentAnswer(session);
   const isRevealed = answer !== undefined;
-  const { scrollProps, contentRef, targetRef } = useScrollIntoView(isRevealed);
+  const correctChoiceRef = useRef<View>(null);
+  const explanationRef = useRef<View>(null);
+  const { scrollProps, contentRef, scrollIntoView } = useScrollIntoView(
+    isRevealed ? correctChoiceRef : null,
+  );
   // The topic would hint at the answer, so it appears only afterwards.
   const tagLabel = isRevealed
     ? localize(questionBank.getTopic(question.topicId).name)
@@ -78,7 +82,8 @@ function QuestionBody({ session, item }: QuestionPageProps): ReactElement {
             chosenIndex={answer?.log.chosenIndex ?? null}
             isRevealed={isRevealed}
             onChoose={choiceIndex => dispatch(submitAnswer(choiceIndex))}
-            correctChoiceRef={targetRef}
+            correctChoiceRef={correctChoiceRef}
+            explanationRef={explanationRef}
           />
           {!isRevealed && (
             <Button
@@ -92,6 +97,7 @@ function QuestionBody({ session, item }: QuestionPageProps): ReactElement {
       {isRevealed && (
         <VerdictPanel
           answer={answer}
+          onShowExplanation={() => scrollIntoView(explanationRef)}
           correctLetter={getChoiceLetter(item.choiceOrder.indexOf(question.correctIndex))}
         />
       )}

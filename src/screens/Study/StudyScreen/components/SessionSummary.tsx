@@ -60,15 +60,18 @@ export function SessionSummary({ session }: { session: StudySession }): ReactEle
             )}
           />
         )}
-        <StatRow
-          stats={[
-            { label: t('study.summary.answered'), value: String(results.length) },
-            {
-              label: t('study.summary.accuracy'),
-              value: `${toPercent(countCorrect(results), results.length)}%`,
-            },
-          ]}
-        />
+        {/* The figures of a resumed challenge would cover only part of it. */}
+        {session.priorAnswerCount === 0 && (
+          <StatRow
+            stats={[
+              { label: t('study.summary.answered'), value: String(results.length) },
+              {
+                label: t('study.summary.accuracy'),
+                value: `${toPercent(countCorrect(results), results.length)}%`,
+              },
+            ]}
+          />
+        )}
       </View>
       {missedAnswers.length > 0 && (
         <View style={styles.missedList}>

@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -43,13 +44,18 @@ function getHint(
 interface VerdictPanelProps {
   answer: StudyAnswer;
   correctLetter: string;
+  onShowExplanation: () => void;
 }
 
-export function VerdictPanel({ answer, correctLetter }: VerdictPanelProps): ReactElement {
+export function VerdictPanel({
+  answer,
+  correctLetter,
+  onShowExplanation,
+}: VerdictPanelProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  // With large text, the hint would take the room that the explanation needs.
-  const hasRoomForHint = !useIsLargeText();
+  // With large text the panel keeps to the essentials, to leave room for the question.
+  const isLargeText = useIsLargeText();
   const verdict = getVerdict(answer.log);
   const { icon, color, background } = VERDICTS[verdict];
   const title = t(`study.verdicts.${verdict}`);
@@ -69,7 +75,7 @@ export function VerdictPanel({ answer, correctLetter }: VerdictPanelProps): Reac
               {title}
             </AppText>
           </View>
-          {hasRoomForHint && (
+          {!isLargeText && (
             <AppText variant="caption" color={color}>
               {t(`study.${getHint(answer)}`)}
             </AppText>
@@ -78,11 +84,22 @@ export function VerdictPanel({ answer, correctLetter }: VerdictPanelProps): Reac
         {isRatable(answer) ? (
           <RatingButtons answer={answer} />
         ) : (
-          <Button
-            testID="next-question"
-            label={t('study.next')}
-            onPress={() => dispatch(advanceSession())}
-          />
+          <View style={styles.buttons}>
+            {!isLargeText && (
+              <Button
+                variant="surface"
+                icon={ArrowDown}
+                label={t('study.explanation')}
+                onPress={onShowExplanation}
+              />
+            )}
+            <Button
+              testID="next-question"
+              label={t('study.next')}
+              onPress={() => dispatch(advanceSession())}
+              style={styles.nextButton}
+            />
+          </View>
         )}
       </ScreenFooter>
     </Reveal>
@@ -100,4 +117,6 @@ const styles = StyleSheet.create({
   },
   verdict: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  nextButton: { flex: 1 },
 });

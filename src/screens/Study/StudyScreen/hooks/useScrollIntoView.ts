@@ -4,28 +4,29 @@ import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { useReducedMotion } from '../../../../hooks/useReducedMotion';
 import { spacing } from '../../../../theme';
 
+type ViewRef = RefObject<View | null>;
+
 interface ScrollIntoView {
   scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
-  /** The view that fills the scroll view. */
-  contentRef: RefObject<View | null>;
-  targetRef: RefObject<View | null>;
+  /** For the one view that holds the scroll view's content. */
+  contentRef: ViewRef;
+  /** Scrolls the least distance that shows the target, or its top if it is too tall. */
+  scrollIntoView(targetRef: ViewRef): void;
 }
 
-/** While `isEnabled`, scrolls the least distance that shows the target whenever layout changes. */
-export function useScrollIntoView(isEnabled: boolean): ScrollIntoView {
+/** Scrolls `layoutTargetRef`, unless it is null, into view whenever the layout changes. */
+export function useScrollIntoView(layoutTargetRef: ViewRef | null): ScrollIntoView {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const targetRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
 
-  const scrollToTarget = (): void => {
-    if (!isEnabled || contentRef.current === null || viewport.current.height === 0) {
+  const scrollIntoView = (targetRef: ViewRef | null): void => {
+    if (contentRef.current === null || viewport.current.height === 0) {
       return;
     }
-    targetRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    targetRef?.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const bottomAlignedOffset = top + height + spacing.md - viewport.current.height;
-      // A target taller than the viewport shows its top.
       const y = Math.min(Math.max(viewport.current.offset, bottomAlignedOffset), top - spacing.md);
       scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
     });
@@ -33,7 +34,7 @@ export function useScrollIntoView(isEnabled: boolean): ScrollIntoView {
 
   return {
     contentRef,
-    targetRef,
+    scrollIntoView,
     scrollProps: {
       ref: scrollRef,
       scrollEventThrottle: 16,
@@ -42,9 +43,9 @@ export function useScrollIntoView(isEnabled: boolean): ScrollIntoView {
       },
       onLayout: event => {
         viewport.current.height = event.nativeEvent.layout.height;
-        scrollToTarget();
+        scrollIntoView(layoutTargetRef);
       },
-      onContentSizeChange: scrollToTarget,
+      onContentSizeChange: () => scrollIntoView(layoutTargetRef),
     },
   };
 }

@@ -1,0 +1,26 @@
+import type { Language, LocalizedText } from './language';
+import { NEGATIVE_STEM_PHRASE } from './question';
+
+export interface StemPart {
+  text: string;
+  /** `prompt` is the sentence that asks; `negation` is the fixed negative phrase within it. */
+  role: 'context' | 'prompt' | 'negation';
+}
+
+/** After a sentence, unless a Japanese quotation continues. A decimal point has no space after it. */
+const SENTENCE_BOUNDARY = /(?<=。(?!」)|[.?]["”]?\s|\n)/;
+const PROMPT_ENDING = /(か。|\?)\s*$/;
+
+/** Splits a stem so that a long scenario can be set lighter than the question that it leads to. */
+export function splitStem(stem: LocalizedText, language: Language): StemPart[] {
+  const negativePhrase = NEGATIVE_STEM_PHRASE[language];
+  const sentences = stem[language].split(SENTENCE_BOUNDARY);
+  const lastPromptIndex = sentences.map(text => PROMPT_ENDING.test(text)).lastIndexOf(true);
+  const promptIndex = lastPromptIndex === -1 ? sentences.length - 1 : lastPromptIndex;
+  return sentences.flatMap((sentence, index) => {
+    const role = index === promptIndex ? 'prompt' : 'context';
+    return sentence
+      .split(new RegExp(`(${negativePhrase})`))
+      .map((text): StemPart => ({ text, role: text === negativePhrase ? 'negation' : role }));
+  });
+}
