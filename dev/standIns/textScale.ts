@@ -6,6 +6,9 @@ import { Dimensions } from 'react-native';
  */
 export function applyTextScale(fontScale: number): void {
   document.documentElement.style.setProperty('text-size-adjust', `${fontScale * 100}%`);
-  const getDimensions = Dimensions.get.bind(Dimensions);
-  Dimensions.get = dimension => Object.assign(getDimensions(dimension), { fontScale });
+  Dimensions.get('window').fontScale = fontScale;
+  // A resize reports new dimensions. This listener is registered before those of the app.
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = fontScale;
+  });
 }

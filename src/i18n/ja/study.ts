@@ -12,7 +12,7 @@ export const study: JapaneseTable<typeof english> = {
   correctChoice: '正解',
   chosenChoice: 'あなたの解答',
   explanation: '解説',
-  verdicts: { correct: '正解！', wrong: '不正解', skipped: 'ここで覚えましょう' },
+  verdicts: { correct: '正解！', wrong: '不正解', skipped: '覚えましょう' },
   answerIs: '正解は {{letter}}',
   ratingPrompt: '手ごたえは？',
   ratings: { hard: '難しい', good: '普通', easy: '簡単' },
