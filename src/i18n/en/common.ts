@@ -20,6 +20,7 @@ export const common = {
   /** date-fns patterns. */
   datePatterns: {
     weekdayAndDate: 'EEEE, MMMM d',
+    weekdayAndFullDate: 'EEE, MMM d, yyyy',
     monthAndDay: 'MMM d',
     date: 'MMM d, yyyy',
     dateAndTime: 'MMM d, yyyy, HH:mm',

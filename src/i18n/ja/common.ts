@@ -21,6 +21,7 @@ export const common: JapaneseTable<typeof english> = {
   },
   datePatterns: {
     weekdayAndDate: 'M月d日（E）',
+    weekdayAndFullDate: 'yyyy年M月d日（E）',
     monthAndDay: 'M月d日',
     date: 'yyyy年M月d日',
     dateAndTime: 'yyyy年M月d日 HH:mm',
