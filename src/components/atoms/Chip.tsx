@@ -9,18 +9,20 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ChipProps extends Partial<Omit<TouchableProps, 'children' | 'style'>> {
   label: string;
   icon?: LucideIcon;
+  /** Fills a chip whose role has no checked state. */
+  filled?: boolean;
 }
 
 /** A pressable `Tag` inside a full-size touch target. `aria-checked` fills it. */
-export function Chip({ label, icon, ...touchableProps }: ChipProps): ReactElement {
-  const isChecked = touchableProps['aria-checked'] === true;
+export function Chip({ label, icon, filled = false, ...touchableProps }: ChipProps): ReactElement {
+  const isFilled = filled || touchableProps['aria-checked'] === true;
   return (
     <Touchable aria-label={label} {...touchableProps} style={styles.touchTarget}>
       <Tag
         label={label}
         icon={icon}
-        color={isChecked ? 'onAction' : 'text'}
-        background={isChecked ? 'action' : 'tint'}
+        color={isFilled ? 'onAction' : 'text'}
+        background={isFilled ? 'action' : 'tint'}
       />
     </Touchable>
   );

@@ -16,6 +16,8 @@ interface QuestionRowProps {
   onPress: () => void;
   /** Extra lines under the stem. */
   children?: ReactNode;
+  /** What a screen reader says for `children`. */
+  detailLabel?: string;
   /** A separate control at the end of the row. It replaces the chevron. */
   action?: ReactNode;
 }
@@ -25,14 +27,20 @@ export function QuestionRow({
   question,
   onPress,
   children,
+  detailLabel,
   action,
 }: QuestionRowProps): ReactElement {
   const localize = useLocalize();
   const topicName = localize(questionBank.getTopic(question.topicId).name);
   const stem = localize(question.stem);
+  const label = `${topicName}: ${stem}`;
   return (
     <Card style={styles.card}>
-      <Touchable aria-label={`${topicName}: ${stem}`} onPress={onPress} style={styles.target}>
+      <Touchable
+        aria-label={detailLabel === undefined ? label : `${label} ${detailLabel}`}
+        onPress={onPress}
+        style={styles.target}
+      >
         <View style={styles.texts}>
           <AppText variant="caption" weight="bold" color="secondaryText">
             {topicName}

@@ -12,6 +12,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useTabBarClearance } from '../../hooks/useBottomInsets';
 import { contentColumn, createThemedStyles, radii, spacing } from '../../theme';
 import { Reveal } from '../atoms/Reveal';
+import { TapGuard } from '../atoms/TapGuard';
 import { NavyNotice, type NoticeContent } from '../molecules/NavyNotice';
 
 const TOAST_DURATION_MS = 6000;
@@ -47,12 +48,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {children}
       {toast && (
         <View style={[styles.layer, { bottom }]}>
-          <Reveal style={styles.toast}>
-            <NavyNotice
-              {...toast}
-              action={toast.action && { ...toast.action, onPress: handleAction }}
-            />
-          </Reveal>
+          <TapGuard style={contentColumn}>
+            <Reveal style={styles.toast}>
+              <NavyNotice
+                {...toast}
+                action={toast.action && { ...toast.action, onPress: handleAction }}
+              />
+            </Reveal>
+          </TapGuard>
         </View>
       )}
     </ToastContext>
@@ -62,7 +65,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 const useStyles = createThemedStyles(colors => ({
   layer: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
   toast: {
-    ...contentColumn,
     borderRadius: radii.md,
     backgroundColor: colors.primary,
     boxShadow: `0 6px 16px -6px ${colors.scrim}`,

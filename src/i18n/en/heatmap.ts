@@ -1,1 +1,47 @@
-export const heatmap = {};
+export const heatmap = {
+  mockShare: '{{percent}}% of the mock',
+  cellLabel: '{{topic}}, {{percent}}%, {{band}}',
+  unansweredCellLabel: '{{topic}}, no answers yet',
+  bands: {
+    grey: 'Too few answers',
+    red: 'Weak',
+    orange: 'Needs work',
+    yellow: 'Nearly there',
+    green: 'Strong',
+  },
+  legend: {
+    caption: 'Accuracy over your last {{count}} answers in each topic',
+    grey: 'Under {{count}} answers',
+    red: 'Under {{limit}}%',
+    range: '{{from}}–{{to}}%',
+    green: '{{from}}%+',
+  },
+  start: {
+    title: 'Find your weak spots',
+    message: 'Each topic gets its colour after {{count}} answers.',
+    action: 'Start studying',
+  },
+  weak: {
+    title_one: '{{count}} weak topic',
+    title_other: '{{count}} weak topics',
+    message: 'Lowest: {{topic}}, at {{percent}}%',
+    action: 'Drill weak topics',
+  },
+  noWeak: {
+    title: 'No weak topics',
+    greyMessage_one: '{{count}} topic still needs more answers.',
+    greyMessage_other: '{{count}} topics still need more answers.',
+    completeMessage: 'Every topic is at {{percent}}% or higher.',
+    action: 'Keep studying',
+  },
+  topic: {
+    attempts: 'Attempts',
+    accuracy: 'Accuracy',
+    due: 'Due',
+    recentTitle: 'Recent answers',
+    recentDetail: '{{correct}} of {{total}} correct',
+    remainingAnswers_one: 'One more answer gives this topic its colour.',
+    remainingAnswers_other: '{{count}} more answers give this topic its colour.',
+    drill: 'Drill this topic',
+  },
+};

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { AppText } from '../../../../components/atoms/AppText';
+import { Touchable } from '../../../../components/atoms/Touchable';
+import type { TopicAccuracy } from '../../../../domain/statistics/accuracy';
+import { useLocalize } from '../../../../i18n';
+import { radii, spacing, useTheme } from '../../../../theme';
+import { formatPercent } from '../formatPercent';
+import { CELL_PADDING } from '../gridLayout';
+
+const METER_HEIGHT = 4;
+
+interface TopicCellProps {
+  accuracy: TopicAccuracy;
+  onPress: () => void;
+}
+
+/** The text sets the size of the cell and the SVG fills it, so large text is never clipped. */
+export function TopicCell({ accuracy, onPress }: TopicCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { topic, percent, band } = accuracy;
+  const name = useLocalize()(topic.name);
+  const { fill, text: color } = useTheme().colors.heatmap[band];
+  const label =
+    percent === null
+      ? t('heatmap.unansweredCellLabel', { topic: name })
+      : t('heatmap.cellLabel', { topic: name, percent, band: t(`heatmap.bands.${band}`) });
+  const meterProps = { height: METER_HEIGHT, rx: METER_HEIGHT / 2, fill: color };
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.cell}>
+      <View style={styles.background}>
+        <Svg width="100%" height="100%">
+          <Rect width="100%" height="100%" rx={radii.sm} fill={fill} />
+        </Svg>
+      </View>
+      <View style={styles.content}>
+        <AppText variant="caption" style={[styles.name, { color }]}>
+          {name}
+        </AppText>
+        <AppText variant="heading" font="figures" style={{ color }}>
+          {formatPercent(percent)}
+        </AppText>
+        <Svg width="100%" height={METER_HEIGHT}>
+          <Rect {...meterProps} width="100%" opacity={0.14} />
+          <Rect {...meterProps} width={`${percent ?? 0}%`} opacity={0.7} />
+        </Svg>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+  background: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  content: { flexGrow: 1, minHeight: 84, padding: CELL_PADDING, pointerEvents: 'none' },
+  name: { flexGrow: 1, paddingBottom: spacing.xs },
+});
