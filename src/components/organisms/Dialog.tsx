@@ -20,6 +20,8 @@ interface DialogProps {
   /** Stacked from the top, the main action first. */
   actions: DialogAction[];
   onDismiss: () => void;
+  /** For a dialog with several steps: a change restarts the double-tap guard. */
+  contentKey?: string;
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Dialog({
   message,
   actions,
   onDismiss,
+  contentKey,
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
@@ -37,6 +40,7 @@ export function Dialog({
     <ModalLayer
       aria-label={title}
       onDismiss={onDismiss}
+      contentKey={contentKey}
       style={[styles.layer, { paddingTop: top + spacing.lg, paddingBottom: bottom + spacing.lg }]}
     >
       <ScrollView

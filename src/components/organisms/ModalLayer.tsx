@@ -17,6 +17,7 @@ interface ModalLayerProps {
   'aria-label': string;
   /** Called by the scrim, Android back and the VoiceOver escape gesture. */
   onDismiss: () => void;
+  contentKey?: string;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -24,6 +25,7 @@ interface ModalLayerProps {
 /** A scrim over the app, open while it is mounted and its screen is in front. */
 export function ModalLayer({
   onDismiss,
+  contentKey,
   style,
   children,
   'aria-label': label,
@@ -41,7 +43,11 @@ export function ModalLayer({
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <TapGuard style={[styles.content, style]} onAccessibilityEscape={onDismiss}>
+        <TapGuard
+          contentKey={contentKey}
+          style={[styles.content, style]}
+          onAccessibilityEscape={onDismiss}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}
