@@ -8,8 +8,25 @@ export const home: JapaneseTable<typeof english> = {
       'Teichakuは非公式アプリで、試験の主催団体とは関係ありません。最新の試験情報は公式サイトでご確認ください。',
     dismiss: 'お知らせを閉じる',
   },
+  examChip: {
+    none: '試験日を設定',
+    upcoming_other: '試験まであと{{count}}日',
+    today: '今日は試験日',
+    past: '試験日を過ぎました',
+  },
+  pastExam: {
+    message: '試験日を過ぎました。次の試験日を決めると、その日に合わせて計画を立てます。',
+    action: '次の試験日を決める',
+  },
+  done: {
+    dueToday_other: '余裕があれば、今日の復習があと{{count}}問あります。',
+    dueTomorrow_other: '次の復習は明日、{{count}}問です。',
+    dueLater_other: '次の復習は{{date}}、{{count}}問です。',
+    nothingScheduled: '復習の予定はまだありません。',
+    takeChallenge: 'チャレンジに挑戦する',
+    takeMock: '模擬試験で力試し',
+  },
   review: {
-    title: '今日の復習',
     due: '復習',
     new: '新規',
     start: '復習を始める',

@@ -1,20 +1,44 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { TapGuard } from '../../../components/atoms/TapGuard';
 import { TabScreen } from '../../../components/templates/TabScreen';
+import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+import { selectDailyPlan } from '../../../store/planSelectors';
+import { selectSettings } from '../../../store/selectors';
+import { spacing } from '../../../theme';
+import { PaceNotice } from '../../Plan/components/PaceNotice';
 import { ChallengeCard } from './components/ChallengeCard';
 import { DisclaimerBanner } from './components/DisclaimerBanner';
 import { HomeHeader } from './components/HomeHeader';
+import { HomeLinks } from './components/HomeLinks';
 import { MockCard } from './components/MockCard';
+import { PastExamNotice } from './components/PastExamNotice';
+import { ReadinessCard } from './components/ReadinessCard';
 import { TodayCard } from './components/TodayCard';
 
 export function HomeScreen(): ReactElement {
+  const plan = useFocusedSelector(selectDailyPlan);
+  const { disclaimerDismissed } = useFocusedSelector(selectSettings);
+  const { action, examDateState, paceWarning } = plan;
   return (
     <TabScreen>
-      <HomeHeader />
-      <DisclaimerBanner />
-      <TodayCard />
-      <ChallengeCard />
-      <MockCard />
+      <HomeHeader countdown={plan} />
+      <TodayCard action={action} />
+      {/* A notice that closes moves the next card under the finger. */}
+      <TapGuard contentKey={`${paceWarning === null} ${disclaimerDismissed}`} style={styles.cards}>
+        {paceWarning !== null && <PaceNotice warning={paceWarning} />}
+        {examDateState === 'past' && <PastExamNotice />}
+        {!disclaimerDismissed && <DisclaimerBanner />}
+        <ChallengeCard />
+        <ReadinessCard />
+        <MockCard />
+        <HomeLinks />
+      </TapGuard>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+});

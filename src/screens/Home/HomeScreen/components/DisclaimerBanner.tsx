@@ -7,19 +7,14 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Icon } from '../../../../components/atoms/Icon';
 import { IconButton } from '../../../../components/atoms/IconButton';
-import { useAppDispatch, useAppSelector } from '../../../../hooks/useAppStore';
-import { selectSettings } from '../../../../store/selectors';
+import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { preferencesChanged } from '../../../../store/settingsSlice';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 
-export function DisclaimerBanner(): ReactElement | null {
+export function DisclaimerBanner(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const isDismissed = useAppSelector(state => selectSettings(state).disclaimerDismissed);
-  if (isDismissed) {
-    return null;
-  }
   return (
     <View style={styles.banner}>
       <Icon icon={Info} color="secondaryText" />

@@ -1,70 +1,79 @@
-import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
-import { Button } from '../../../../components/atoms/Button';
-import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
-import { useStartStudy } from '../../../../hooks/useStartStudy';
-import { selectReviewQueue } from '../../../../store/selectors';
+import type { PlanAction } from '../../../../domain/plan/dailyPlan';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
+import { PlanSentence } from '../../../Plan/components/PlanSentence';
+import { PracticeButton } from '../../../Plan/components/PracticeButton';
+import { ReviewButton } from '../../../Plan/components/ReviewButton';
+import { DoneSummary } from './DoneSummary';
+import { ExtraStudyButton } from './ExtraStudyButton';
+import { ReviewCounts } from './ReviewCounts';
 
-interface CountProps {
-  count: number;
-  label: string;
-  testID: string;
-}
-
-function Count({ count, label, testID }: CountProps): ReactElement {
+function SecondaryReview(): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="group" aria-label={`${count} ${label}`} style={styles.count}>
-      <AppText testID={testID} variant="display" font="figures" color="onNavy">
-        {count}
-      </AppText>
-      <AppText color="onNavy">{label}</AppText>
+    <View style={styles.secondaryReview}>
+      <ReviewCounts compact />
+      <ReviewButton testID="start-review" secondary />
     </View>
   );
 }
 
-export function TodayCard(): ReactElement {
+/** The one next action. The review stays reachable when the plan recommends something else. */
+export function TodayCard({ action }: { action: PlanAction }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const startStudy = useStartStudy();
-  const { dueIds, newIds } = useFocusedSelector(selectReviewQueue);
-  return (
-    <View style={styles.card}>
-      <AppText role="heading" variant="note" color="onNavySecondary">
-        {t('home.review.title')}
-      </AppText>
-      <View style={styles.counts}>
-        <Count testID="due-count" count={dueIds.length} label={t('home.review.due')} />
-        <Count testID="new-count" count={newIds.length} label={t('home.review.new')} />
-      </View>
-      <Button
-        testID="start-review"
-        variant="accent"
-        icon={Play}
-        label={t('home.review.start')}
-        onPress={() => startStudy({ kind: 'review' })}
-      />
-    </View>
-  );
+  switch (action.kind) {
+    case 'review':
+      return (
+        <View style={styles.card}>
+          <View style={styles.texts}>
+            <PlanSentence role="heading" variant="note" color="onNavySecondary" />
+            <ReviewCounts />
+          </View>
+          <ReviewButton testID="start-review" />
+        </View>
+      );
+    case 'examPractice':
+      return (
+        <View style={styles.card}>
+          <View style={styles.texts}>
+            <AppText role="heading" variant="note" color="onNavySecondary">
+              {t('plan.todayTitle')}
+            </AppText>
+            <PlanSentence variant="stem" color="onNavy" />
+          </View>
+          <PracticeButton variant="accent" />
+          <SecondaryReview />
+        </View>
+      );
+    case 'done':
+      return (
+        <View style={styles.card}>
+          <DoneSummary />
+          <ExtraStudyButton />
+          <SecondaryReview />
+        </View>
+      );
+  }
 }
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    gap: spacing.xs,
+    gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.lg,
     backgroundColor: colors.primary,
   },
-  counts: {
+  texts: { gap: spacing.xs },
+  secondaryReview: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
-    paddingBottom: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
   },
-  count: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
 }));

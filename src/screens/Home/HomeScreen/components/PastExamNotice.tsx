@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlanNotice } from '../../../Plan/components/PlanNotice';
+
+export function PastExamNotice(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <PlanNotice
+      icon={CalendarClock}
+      message={t('home.pastExam.message')}
+      action={{ label: t('home.pastExam.action'), onPress: () => navigation.navigate('ExamPlan') }}
+    />
+  );
+}

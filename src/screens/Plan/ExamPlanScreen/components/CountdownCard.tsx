@@ -1,0 +1,72 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../../components/atoms/AppText';
+import { Button } from '../../../../components/atoms/Button';
+import type { ExamCountdown } from '../../../../domain/plan/examDate';
+import { getStartOfDate } from '../../../../domain/time/localDate';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useAppStore';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import { useFormatDate } from '../../../../i18n';
+import { selectSettings } from '../../../../store/selectors';
+import { preferencesChanged } from '../../../../store/settingsSlice';
+import { createThemedStyles, radii, spacing } from '../../../../theme';
+
+function formatTitle({ examDateState, daysUntilExam }: ExamCountdown, t: TFunction): string {
+  return examDateState === 'upcoming' && daysUntilExam !== null
+    ? t('plan.countdown.upcoming', { count: daysUntilExam })
+    : t(`plan.countdown.${examDateState}`);
+}
+
+export function CountdownCard({ countdown }: { countdown: ExamCountdown }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatDate = useFormatDate();
+  const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
+  const { examDate } = useAppSelector(selectSettings);
+
+  const formatDetail = (): string => {
+    if (examDate === null) {
+      return t('plan.countdown.noneDetail');
+    }
+    return countdown.examDateState === 'past'
+      ? t('plan.countdown.pastDetail', { date: formatDate(getStartOfDate(examDate), 'date') })
+      : formatDate(getStartOfDate(examDate), 'weekdayAndFullDate');
+  };
+
+  return (
+    <View style={[styles.card, !isLargeText && styles.row]}>
+      <View aria-live="polite" style={!isLargeText && styles.texts}>
+        <AppText role="heading" variant="heading" color="onNavy">
+          {formatTitle(countdown, t)}
+        </AppText>
+        <AppText variant="note" color="onNavySecondary">
+          {formatDetail()}
+        </AppText>
+      </View>
+      {examDate !== null && (
+        <Button
+          variant="onNavy"
+          compact
+          label={t('plan.countdown.clear')}
+          aria-label={t('plan.countdown.clearLabel')}
+          onPress={() => dispatch(preferencesChanged({ examDate: null }))}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primary,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, gap: 2 },
+}));

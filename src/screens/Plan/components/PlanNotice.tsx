@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/atoms/AppText';
+import { Button } from '../../../components/atoms/Button';
+import { Icon, type LucideIcon } from '../../../components/atoms/Icon';
+import { createThemedStyles, radii, spacing } from '../../../theme';
+
+interface PlanNoticeProps {
+  icon: LucideIcon;
+  message: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A problem with the plan, and the one tap that solves it. */
+export function PlanNotice({ icon, message, detail, action }: PlanNoticeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <View style={styles.row}>
+        <Icon icon={icon} color="warning" />
+        <View aria-live="polite" style={styles.texts}>
+          <AppText variant="note" weight="bold">
+            {message}
+          </AppText>
+          {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
+        </View>
+      </View>
+      {action && <Button {...action} compact />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  notice: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.warningTint,
+  },
+  row: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+}));
