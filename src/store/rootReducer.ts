@@ -6,6 +6,7 @@ import type { SerialQueue } from '../persistence/serialQueue';
 import type { Services } from '../services';
 import { clockSlice } from './clockSlice';
 import { historySlice } from './historySlice';
+import { reminderSlice } from './reminderSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { statusSlice } from './statusSlice';
@@ -13,6 +14,7 @@ import { statusSlice } from './statusSlice';
 export const rootReducer = combineSlices(
   clockSlice,
   historySlice,
+  reminderSlice,
   sessionSlice,
   settingsSlice,
   statusSlice,

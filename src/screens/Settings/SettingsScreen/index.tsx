@@ -1,3 +1,35 @@
-export function SettingsScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/atoms/AppText';
+import { ResetDialog } from '../../../components/organisms/ResetDialog';
+import { RestoreDialog } from '../../../components/organisms/RestoreDialog';
+import { TabScreen } from '../../../components/templates/TabScreen';
+import { useRestoreFlow } from '../../../hooks/useRestoreFlow';
+import { AboutSection } from './components/AboutSection';
+import { DataSection } from './components/DataSection';
+import { DisplaySection } from './components/DisplaySection';
+import { ReminderSection } from './components/ReminderSection';
+import { StudySection } from './components/StudySection';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const restoreFlow = useRestoreFlow();
+  const [isResetOpen, setIsResetOpen] = useState(false);
+  return (
+    <>
+      <TabScreen>
+        <AppText role="heading" variant="title">
+          {t('common.tabs.Settings')}
+        </AppText>
+        <StudySection />
+        <ReminderSection />
+        <DisplaySection />
+        <DataSection onRestore={restoreFlow.pickBackup} onReset={() => setIsResetOpen(true)} />
+        <AboutSection />
+      </TabScreen>
+      <RestoreDialog flow={restoreFlow} />
+      {isResetOpen && <ResetDialog onClose={() => setIsResetOpen(false)} />}
+    </>
+  );
 }

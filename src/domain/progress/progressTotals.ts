@@ -1,0 +1,21 @@
+import type { QuestionBank } from '../questions/questionBank';
+import { countLogs } from './archive';
+import type { Progress } from './progress';
+
+/** The figures by which a learner can tell two sets of progress apart. */
+export interface ProgressTotals {
+  answerCount: number;
+  mockCount: number;
+  bookmarkCount: number;
+  bestStreak: number;
+}
+
+/** `progress` can predate `bank`, so a question of `bank` may have no card. */
+export function getProgressTotals(progress: Progress, bank: QuestionBank): ProgressTotals {
+  return {
+    answerCount: countLogs(progress),
+    mockCount: progress.mockSummaries.length,
+    bookmarkCount: bank.questions.filter(({ id }) => progress.cards[id]?.bookmarked).length,
+    bestStreak: progress.streak.best,
+  };
+}
