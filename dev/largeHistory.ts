@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import range from 'lodash/range';
 
 import { questionBank } from '../src/content';
@@ -110,7 +111,24 @@ class SimulatedLearner {
       desiredRetention,
     });
     const ratedAnswer = isRatable(answer) ? rateAnswer(answer, this.chooseRating()) : answer;
-    this.progress = recordAnswer(this.progress, questionBank, ratedAnswer);
+    this.updateProgress([questionId], progress =>
+      recordAnswer(progress, questionBank, ratedAnswer),
+    );
+  }
+
+  /** The app's rules copy each record that they change, so they get only these questions' entries. */
+  private updateProgress(questionIds: string[], update: (progress: Progress) => Progress): void {
+    const { cards, questionResults } = this.progress;
+    const updated = update({
+      ...this.progress,
+      cards: pick(cards, questionIds),
+      questionResults: pick(questionResults, questionIds),
+    });
+    this.progress = {
+      ...updated,
+      cards: Object.assign(cards, updated.cards),
+      questionResults: Object.assign(questionResults, updated.questionResults),
+    };
   }
 
   private takeMock(): void {
@@ -123,7 +141,10 @@ class SimulatedLearner {
     const submission = createMockSubmission({ ...mock, items }, questionBank, this.now, () =>
       this.createId(),
     );
-    this.progress = recordMockSubmission(this.progress, questionBank, submission);
+    this.updateProgress(
+      items.map(item => item.questionId),
+      progress => recordMockSubmission(progress, questionBank, submission),
+    );
     this.archive = {
       ...this.archive,
       mockAttempts: [...this.archive.mockAttempts, submission.attempt],
