@@ -45,6 +45,18 @@ export interface MockSummary {
   questionCount: number;
 }
 
+export interface MockItemCounts {
+  answeredCount: number;
+  blankCount: number;
+  flaggedCount: number;
+}
+
+export function countMockItems(items: MockItem[]): MockItemCounts {
+  const blankCount = items.filter(item => item.chosenIndex === null).length;
+  const flaggedCount = items.filter(item => item.flagged).length;
+  return { answeredCount: items.length - blankCount, blankCount, flaggedCount };
+}
+
 export function summarizeMock({ id, submittedAt, items }: SubmittedMock): MockSummary {
   const correctCount = items.filter(item => item.correct).length;
   return { id, submittedAt, correctCount, questionCount: items.length };

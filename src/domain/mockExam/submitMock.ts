@@ -19,7 +19,7 @@ function scoreMock(mock: RunningMock, bank: QuestionBank, now: number): Submitte
     startedAt: mock.startedAt,
     submittedAt: now - (elapsedMs - usedMs),
     durationLimitSec: mock.durationLimitSec,
-    usedSec: Math.round(usedMs / 1000),
+    usedSec: Math.floor(usedMs / 1000),
     items: mock.items.map(item => {
       const { areaId, correctIndex } = bank.getQuestion(item.questionId);
       return { ...item, areaId, correct: item.chosenIndex === correctIndex };

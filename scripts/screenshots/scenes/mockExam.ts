@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import { PREVIEW_STATE_KEY, type PreviewState } from '../../../dev/previewState';
+import { chooseAnswer, pressButton } from '../../../e2e/preview';
+import { defineScene } from '../scene';
+
+const MINUTE_MS = 60_000;
+
+async function setPreviewState(page: Page, state: Partial<PreviewState>): Promise<void> {
+  await page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
+    key: PREVIEW_STATE_KEY,
+    json: JSON.stringify(state),
+  });
+}
+
+/** Presses the button whose label is `title` followed by a status. */
+function pressCard(page: Page, title: string): Promise<void> {
+  return pressButton(page, new RegExp(`^${title},`));
+}
+
+defineScene('mock exam', 'freshInstall', async ({ page, t, language, capture }) => {
+  await pressCard(page, t('mock.title'));
+  await capture('mock-setup');
+  await pressCard(page, t('mock.history.title'));
+  await capture('mock-history-empty');
+  await pressButton(page, t('mock.home.firstPrompt'));
+  await pressButton(page, t('mock.setup.start'));
+  for (const correct of [true, false, true]) {
+    await chooseAnswer(page, { language, correct });
+    await pressButton(page, t('mock.exam.next'));
+  }
+  await chooseAnswer(page, { language });
+  await pressButton(page, t('mock.exam.flag'));
+  await capture('mock-question');
+  await setPreviewState(page, { clockOffsetMs: 51 * MINUTE_MS });
+  await pressButton(page, t('mock.navigator.title'));
+  await capture('mock-navigator');
+  await pressCard(page, t('mock.questionNumber', { number: 50 }));
+  await capture('mock-last-question');
+  await pressButton(page, t('mock.exam.submit'));
+  await capture('mock-submit');
+  await pressButton(page, t('mock.exam.backToExam'));
+  await pressButton(page, t('mock.exam.close'));
+  await capture('mock-leave');
+  await pressButton(page, t('mock.leaveDialog.continueLater'));
+  await page.getByRole('button', { name: t('mock.home.continueLabel') }).hover();
+  await capture('home-mock-running');
+  await pressCard(page, t('mock.title'));
+  await capture('mock-setup-running');
+  await setPreviewState(page, { clockOffsetMs: 60 * MINUTE_MS });
+  await page.getByText(t('mock.result.timedOut')).waitFor();
+  await capture('mock-result-timed-out');
+});
+
+defineScene('mock last minute', 'freshInstall', async ({ page, t, capture }) => {
+  await pressCard(page, t('mock.title'));
+  await pressButton(page, t('mock.setup.start'));
+  await setPreviewState(page, { clockOffsetMs: 59 * MINUTE_MS });
+  await page.getByRole('timer').getByText(/^00:/).waitFor();
+  await capture('mock-last-minute');
+});
+
+defineScene('mock history', 'sampleProgress', async ({ page, t, capture }) => {
+  const rows = page.getByRole('button', { name: /^.*2027.*%/ });
+  await pressCard(page, t('mock.title'));
+  await pressCard(page, t('mock.history.title'));
+  await capture('mock-history');
+  await page
+    .getByRole('button', { name: new RegExp(t('mock.history.deleteLabel', { date: '.+' })) })
+    .first()
+    .click();
+  await capture('mock-history-delete');
+  await pressButton(page, t('common.cancel'));
+  await setPreviewState(page, { failsReads: true });
+  await rows.first().click();
+  await capture('mock-result-error');
+  await setPreviewState(page, {});
+  await pressButton(page, t('common.retry'));
+  await capture('mock-result');
+});

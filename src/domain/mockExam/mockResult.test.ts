@@ -1,0 +1,74 @@
+import { buildMockAttempt } from '../../../test/mockBuilders';
+import { questionBank } from '../../content';
+import { getMockResult } from './mockResult';
+
+function getResult(rows: [questionId: string, areaId: string, correct: boolean][]) {
+  const items = rows.map(([questionId, areaId, correct]) => ({ questionId, areaId, correct }));
+  return getMockResult({ ...buildMockAttempt(), items }, questionBank);
+}
+
+function listAreaScores({ areaScores }) {
+  return areaScores.map(({ area, score }) => [area?.id ?? null, score.percent]);
+}
+
+describe('with current questions', () => {
+  const result = getResult([
+    ['sql-01', 'data-engineering', false],
+    ['sql-02', 'data-engineering', false],
+    ['sql-03', 'data-engineering', true],
+    ['probability-01', 'data-science', false],
+    ['logical-thinking-01', 'foundation', true],
+  ]);
+
+  it('scores the areas of the exam in catalog order', () => {
+    expect(listAreaScores(result)).toEqual([
+      ['foundation', 100],
+      ['data-science', 0],
+      ['data-engineering', 33],
+    ]);
+  });
+
+  it('puts the topic with the most misses first', () => {
+    expect(result.reviewTopics).toMatchObject([
+      { topic: { id: 'sql' }, missedCount: 2 },
+      { topic: { id: 'probability' }, missedCount: 1 },
+    ]);
+  });
+
+  it('numbers missed questions as in the exam', () => {
+    expect(result.missedItems.map(item => item.questionNumber)).toEqual([1, 2, 4]);
+  });
+});
+
+describe('after a content update', () => {
+  const result = getResult([
+    ['retired-01', 'retired-area', true],
+    ['retired-02', 'other-retired-area', false],
+    ['sql-01', 'data-engineering', false],
+    ['sql-02', 'data-engineering', true],
+  ]);
+
+  it('keeps the score', () => {
+    expect(result.score).toMatchObject({ correctCount: 2, questionCount: 4 });
+  });
+
+  it('groups unknown areas into one', () => {
+    expect(listAreaScores(result)).toEqual([
+      ['data-engineering', 50],
+      [null, 50],
+    ]);
+  });
+
+  it('counts a retired missed question without listing it', () => {
+    expect(result).toMatchObject({
+      missedItems: [{ questionId: 'sql-01' }],
+      retiredMissedCount: 1,
+    });
+  });
+});
+
+it('lists all 50 questions and six topics for an all-blank exam', () => {
+  const { missedItems, reviewTopics } = getMockResult(buildMockAttempt(), questionBank);
+
+  expect([missedItems.length, reviewTopics.length]).toEqual([50, 6]);
+});

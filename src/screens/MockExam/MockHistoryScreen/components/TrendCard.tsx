@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { AppText } from '../../../../components/atoms/AppText';
+import { StatRow } from '../../../../components/molecules/StatRow';
+import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import type { MockHistoryEntry } from '../../../../store/mockSelectors';
+import { createThemedStyles, radii, spacing, useTheme } from '../../../../theme';
+import { PASS_LINE_STROKE, TrendPlot } from './TrendPlot';
+
+/** As many scores as fit side by side on a 320 dp screen. */
+const POINT_COUNTS = { normalText: 7, largeText: 3 };
+const LEGEND_LINE_WIDTH = 23;
+
+/** `history` is newest first and not empty. */
+export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const pointCount = POINT_COUNTS[useIsLargeText() ? 'largeText' : 'normalText'];
+  const recentEntries = history.slice(0, pointCount).reverse();
+  const label = t('mock.history.trendLabel', {
+    scores: recentEntries.map(({ percent }) => `${percent}%`).join(', '),
+    passLine: PASS_LINE_PERCENT,
+  });
+  return (
+    <View style={styles.container}>
+      <View accessible role="img" aria-label={label} style={styles.card}>
+        <View style={styles.header}>
+          <AppText variant="label" color="onNavy">
+            {t('mock.history.trendTitle')}
+          </AppText>
+          <View style={styles.legend}>
+            <Svg width={LEGEND_LINE_WIDTH} height={2}>
+              <Line
+                {...PASS_LINE_STROKE}
+                x2={LEGEND_LINE_WIDTH}
+                y1={1}
+                y2={1}
+                stroke={colors.onNavySecondary}
+              />
+            </Svg>
+            <AppText variant="caption" color="onNavySecondary" style={styles.legendText}>
+              {t('mock.passLine', { passLine: PASS_LINE_PERCENT })}
+            </AppText>
+          </View>
+        </View>
+        <TrendPlot scores={recentEntries} />
+        <View style={styles.scores}>
+          {recentEntries.map(({ id, percent }) => (
+            <AppText
+              key={id}
+              variant="caption"
+              weight="bold"
+              font="figures"
+              color="onNavy"
+              centered
+              style={styles.score}
+            >
+              {`${percent}%`}
+            </AppText>
+          ))}
+        </View>
+      </View>
+      <StatRow
+        stats={[
+          {
+            label: t('mock.history.best'),
+            value: `${Math.max(...history.map(entry => entry.percent))}%`,
+          },
+          {
+            label: t('mock.history.passedCount'),
+            value: `${history.filter(entry => entry.isPassed).length} / ${history.length}`,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  container: { gap: spacing.sm },
+  card: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primary,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  legend: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  legendText: { flexShrink: 1 },
+  scores: { flexDirection: 'row' },
+  score: { flex: 1 },
+}));
