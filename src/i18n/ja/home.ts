@@ -20,10 +20,10 @@ export const home: JapaneseTable<typeof english> = {
   },
   done: {
     dueToday_other: '余裕があれば、今日の復習があと{{count}}問あります。',
-    dueTomorrow_other: '次の復習は明日、{{count}}問です。',
-    dueLater_other: '次の復習は{{date}}、{{count}}問です。',
+    dueTomorrow_other: '次の復習：明日・{{count}}問',
+    dueLater_other: '次の復習：{{date}}・{{count}}問',
     nothingScheduled: '復習の予定はまだありません。',
-    takeChallenge: 'チャレンジに挑戦する',
+    takeChallenge: '今日のチャレンジへ',
     takeMock: '模擬試験で力試し',
   },
   review: {

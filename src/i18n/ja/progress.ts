@@ -32,7 +32,7 @@ export const progress: JapaneseTable<typeof english> = {
     studied: '学習した日',
     challengeDone: 'チャレンジ達成',
     noAnswers: '解答なし',
-    answers_other: '{{count}}問解答・正答率{{percent}}%',
+    answers_other: '{{count}}問・正答率{{percent}}%',
     withChallenge: '{{answers}}・チャレンジ達成',
   },
 };

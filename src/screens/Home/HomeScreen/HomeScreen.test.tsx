@@ -54,3 +54,11 @@ it('shows 7 new after three answers and a relaunch', async () => {
 
   expect(screen.getByLabelText('7 new')).toBeOnTheScreen();
 });
+
+it.each(['Heatmap', 'Settings'])('links to the %s tab', async name => {
+  await renderApp();
+
+  await pressButton(name);
+
+  expect(screen.getByRole('tab', { name })).toBeSelected();
+});

@@ -27,18 +27,19 @@ export function PlanNotice({ icon, message, detail, action }: PlanNoticeProps): 
           {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
         </View>
       </View>
-      {action && <Button {...action} compact />}
+      {action && <Button {...action} compact style={styles.action} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   notice: {
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.warningTint,
   },
   row: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-end' },
 }));

@@ -103,7 +103,7 @@ export function ChallengeCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   stackedHeader: { gap: spacing.md },
   flexible: { flex: 1 },
   week: { gap: spacing.sm },

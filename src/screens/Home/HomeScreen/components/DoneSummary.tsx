@@ -39,7 +39,7 @@ export function DoneSummary(): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {!isLargeText && <IconBadge icon={Check} color="accent" background="accentGlow" />}
+      {!isLargeText && <IconBadge icon={Check} color="onAccent" background="accent" />}
       <View style={styles.texts}>
         <PlanSentence role="heading" variant="stem" color="onNavy" />
         <AppText variant="note" color="onNavySecondary">

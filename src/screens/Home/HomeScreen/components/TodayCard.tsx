@@ -44,7 +44,7 @@ export function TodayCard({ action }: { action: PlanAction }): ReactElement {
             <AppText role="heading" variant="note" color="onNavySecondary">
               {t('plan.todayTitle')}
             </AppText>
-            <PlanSentence variant="stem" color="onNavy" />
+            <PlanSentence variant="label" color="onNavy" />
           </View>
           <PracticeButton variant="accent" />
           <SecondaryReview />

@@ -33,7 +33,9 @@ export function CountdownCard({ countdown }: { countdown: ExamCountdown }): Reac
       return t('plan.countdown.noneDetail');
     }
     return countdown.examDateState === 'past'
-      ? t('plan.countdown.pastDetail', { date: formatDate(getStartOfDate(examDate), 'date') })
+      ? t('plan.countdown.pastDetail', {
+          date: formatDate(getStartOfDate(examDate), 'monthAndDay'),
+        })
       : formatDate(getStartOfDate(examDate), 'weekdayAndFullDate');
   };
 

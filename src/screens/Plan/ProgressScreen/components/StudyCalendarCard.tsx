@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
-import { Tag } from '../../../../components/atoms/Tag';
+import { IconBadge } from '../../../../components/atoms/IconBadge';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { EMPTY_DAILY_TOTAL } from '../../../../domain/progress/appendLog';
 import type { DailyTotal } from '../../../../domain/progress/progress';
@@ -37,6 +37,23 @@ function formatTotal(total: DailyTotal, t: TFunction): string {
   return challengeCompleted ? t('progress.calendar.withChallenge', { answers }) : answers;
 }
 
+interface LegendItemProps {
+  appearance: Omit<DayMark, 'description'>;
+  label: string;
+}
+
+function LegendItem({ appearance, label }: LegendItemProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.legendItem}>
+      <IconBadge {...appearance} size={24} />
+      <AppText variant="caption" color="secondaryText">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
 export function StudyCalendarCard({ firstDate }: { firstDate: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -59,8 +76,8 @@ export function StudyCalendarCard({ firstDate }: { firstDate: LocalDate }): Reac
       <View style={styles.section}>
         <SectionHeader title={t('progress.calendar.title')} />
         <View style={styles.legend}>
-          <Tag {...STUDIED_MARK} label={t('progress.calendar.studied')} />
-          <Tag {...CHALLENGE_MARK} label={t('progress.calendar.challengeDone')} />
+          <LegendItem appearance={STUDIED_MARK} label={t('progress.calendar.studied')} />
+          <LegendItem appearance={CHALLENGE_MARK} label={t('progress.calendar.challengeDone')} />
         </View>
       </View>
       <MonthCalendar
@@ -86,7 +103,8 @@ export function StudyCalendarCard({ firstDate }: { firstDate: LocalDate }): Reac
 const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.xs, paddingHorizontal: 0, paddingBottom: spacing.sm },
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   selectedDay: {
     marginHorizontal: spacing.sm,
     padding: spacing.md,
