@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Animated, View } from 'react-native';
 
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
@@ -20,9 +20,11 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // The native driver cannot translate by a percentage, so the fill moves by the measured width.
+  const [trackWidth, setTrackWidth] = useState(0);
   const translateX = useAnimatedTarget(percent).interpolate({
     inputRange: [0, 100],
-    outputRange: ['-100%', '0%'],
+    outputRange: [-trackWidth, 0],
   });
   return (
     <View
@@ -34,10 +36,12 @@ export function ProgressBar({
       aria-valuenow={Math.round(percent)}
       style={styles.container}
     >
-      <View style={styles.track}>
-        <Animated.View
-          style={[styles.fill, { backgroundColor: colors[color], transform: [{ translateX }] }]}
-        />
+      <View style={styles.track} onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}>
+        {trackWidth > 0 && (
+          <Animated.View
+            style={[styles.fill, { backgroundColor: colors[color], transform: [{ translateX }] }]}
+          />
+        )}
       </View>
       {markerPercent !== undefined && (
         <View style={[styles.marker, { left: `${markerPercent}%` }]} />
