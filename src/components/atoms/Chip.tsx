@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { LucideIcon } from './Icon';
 import { Tag } from './Tag';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.xs,
   },
 });

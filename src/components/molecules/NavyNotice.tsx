@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
@@ -14,10 +15,16 @@ export interface NoticeContent {
 
 /** One message and its action, for a navy surface such as a toast or a banner. */
 export function NavyNotice({ message, icon, action }: NoticeContent): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       {icon && <Icon icon={icon} color="onNavySecondary" />}
-      <AppText role="alert" variant="note" color="onNavy" style={styles.message}>
+      <AppText
+        role="alert"
+        variant="note"
+        color="onNavy"
+        style={isLargeText ? styles.fullWidthMessage : styles.message}
+      >
         {message}
       </AppText>
       {action && <Button {...action} variant="accent" compact />}
@@ -29,6 +36,8 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
@@ -36,4 +45,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   message: { flex: 1 },
+  /** Leaves room for the icon only, so the action wraps to its own line. */
+  fullWidthMessage: { flexGrow: 1, flexBasis: '80%' },
 });

@@ -1,4 +1,5 @@
-import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
 
 import { LANGUAGES, type LocalizedText } from '../questions/language';
 import type { Question } from '../questions/question';
@@ -8,10 +9,8 @@ import { normalizeText, parseQuery } from './searchText';
 /** The normalized text of one question, in every language. */
 export interface SearchEntry {
   question: Question;
-  /** The topic name and the stem, which a result row shows. */
-  titleText: string;
-  /** The choices, the explanation and the choice notes. */
-  bodyText: string;
+  /** Most relevant first: the topic name, the stem, then the choices and explanations. */
+  fields: string[];
 }
 
 /** A term contains no whitespace, so it cannot match across the line break between two texts. */
@@ -22,19 +21,20 @@ function joinTexts(texts: LocalizedText[]): string {
 export function createSearchIndex(bank: QuestionBank): SearchEntry[] {
   return bank.questions.map(question => ({
     question,
-    titleText: joinTexts([bank.getTopic(question.topicId).name, question.stem]),
-    bodyText: joinTexts([...question.choices, question.explanation, ...question.choiceNotes]),
+    fields: [
+      joinTexts([bank.getTopic(question.topicId).name]),
+      joinTexts([question.stem]),
+      joinTexts([...question.choices, question.explanation, ...question.choiceNotes]),
+    ],
   }));
 }
 
-/** The questions that contain every term of `query`. Matches in the topic or stem come first. */
+/** The questions that contain every term of `query`, ordered by the fields that the terms are in. */
 export function searchQuestions(index: SearchEntry[], query: string): Question[] {
   const terms = parseQuery(query);
-  const matches = index.filter(({ titleText, bodyText }) =>
-    terms.every(term => titleText.includes(term) || bodyText.includes(term)),
-  );
-  const [titleMatches, bodyMatches] = partition(matches, ({ titleText }) =>
-    terms.every(term => titleText.includes(term)),
-  );
-  return [...titleMatches, ...bodyMatches].map(({ question }) => question);
+  const matches = index.flatMap(({ question, fields }) => {
+    const fieldIndexes = terms.map(term => fields.findIndex(field => field.includes(term)));
+    return fieldIndexes.includes(-1) ? [] : [{ question, rank: sum(fieldIndexes) }];
+  });
+  return sortBy(matches, 'rank').map(({ question }) => question);
 }

@@ -7,7 +7,7 @@ export const bookmarks = {
   removed: 'Bookmark removed',
   empty: {
     title: 'No bookmarks yet',
-    message: 'Tap the bookmark on any question to keep it here.',
+    message: 'Tap the bookmark on a question that you want to come back to.',
     action: 'Browse questions',
   },
   answerStatus: { unseen: 'Unseen', missed: 'Missed', correct: 'Correct' },

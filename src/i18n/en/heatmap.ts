@@ -10,15 +10,15 @@ export const heatmap = {
     green: 'Strong',
   },
   legend: {
-    caption: 'Accuracy over your last {{count}} answers in each topic',
-    grey: 'Under {{count}} answers',
-    red: 'Under {{limit}}%',
+    caption: 'Accuracy over a topic’s last {{count}} answers',
+    grey: '< {{count}} answers',
+    red: '< {{limit}}%',
     range: '{{from}}–{{to}}%',
     green: '{{from}}%+',
   },
   start: {
     title: 'Find your weak spots',
-    message: 'Each topic gets its colour after {{count}} answers.',
+    message: '{{count}} answers give a topic its colour.',
     action: 'Start studying',
   },
   weak: {

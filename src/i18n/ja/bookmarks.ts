@@ -3,8 +3,8 @@ import type { JapaneseTable } from '../japaneseTable';
 
 export const bookmarks: JapaneseTable<typeof english> = {
   practise: 'まとめて解く',
-  savedCount_other: '保存した問題 {{count}}問',
-  savedMessage: '問題をタップすると解説を読めます。',
+  savedCount_other: '{{count}}問を保存中',
+  savedMessage: 'タップで解説を読めます。',
   removeLabel: 'ブックマークを外す：{{stem}}',
   removed: 'ブックマークを外しました',
   empty: {

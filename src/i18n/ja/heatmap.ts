@@ -14,9 +14,9 @@ export const heatmap: JapaneseTable<typeof english> = {
   },
   legend: {
     caption: 'トピックごとの直近{{count}}回の正答率',
-    grey: '解答{{count}}回未満',
+    grey: '{{count}}回未満',
     red: '{{limit}}%未満',
-    range: '{{from}}〜{{to}}%',
+    range: '{{from}}–{{to}}%',
     green: '{{from}}%以上',
   },
   start: {
@@ -26,7 +26,7 @@ export const heatmap: JapaneseTable<typeof english> = {
   },
   weak: {
     title_other: '苦手なトピック {{count}}件',
-    message: 'いちばん低いのは「{{topic}}」の{{percent}}%',
+    message: '最優先：{{topic}}（{{percent}}%）',
     action: '苦手をまとめて特訓',
   },
   noWeak: {

@@ -14,6 +14,7 @@ import { ScreenFrame } from '../../../components/templates/ScreenFrame';
 import type { Question } from '../../../domain/questions/question';
 import { useTabBarClearance } from '../../../hooks/useBottomInsets';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useStartStudy } from '../../../hooks/useStartStudy';
 import { selectBookmarkedQuestions } from '../../../store/bookmarkSelectors';
 import { spacing } from '../../../theme';
@@ -26,6 +27,8 @@ export function BookmarksScreen(): ReactElement {
   const startStudy = useStartStudy();
   const questions = useFocusedSelector(selectBookmarkedQuestions);
   const paddingBottom = useTabBarClearance();
+  // At a large text size the Japanese title would break inside the word.
+  const titleVariant = useIsLargeText() ? 'heading' : 'title';
   const listRef = useRef<FlatList<Question>>(null);
   useScrollToTop(listRef);
 
@@ -42,7 +45,7 @@ export function BookmarksScreen(): ReactElement {
           contentContainerStyle={[pageStyles.content, { paddingBottom }]}
           ListHeaderComponent={
             <View style={styles.header}>
-              <AppText role="heading" variant="title">
+              <AppText role="heading" variant={titleVariant}>
                 {t('common.tabs.Bookmarks')}
               </AppText>
               <SearchButton onPress={openSearch} />

@@ -10,7 +10,7 @@ import {
   BAND_THRESHOLDS,
   MIN_BANDED_ATTEMPTS,
 } from '../../../../domain/statistics/accuracy';
-import { spacing, useTheme } from '../../../../theme';
+import { radii, spacing, useTheme } from '../../../../theme';
 
 export function BandLegend(): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ export function BandLegend(): ReactElement {
             style={styles.item}
           >
             <View style={[styles.swatch, { backgroundColor: colors.heatmap[band].fill }]} />
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="caption" color="secondaryText" centered>
               {labels[band]}
             </AppText>
           </View>
@@ -50,7 +50,7 @@ export function BandLegend(): ReactElement {
 
 const styles = StyleSheet.create({
   legend: { gap: spacing.xs },
-  items: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  swatch: { width: 12, height: 12, borderRadius: 4 },
+  items: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  item: { flexGrow: 1, gap: 2 },
+  swatch: { height: 8, borderRadius: radii.pill },
 });

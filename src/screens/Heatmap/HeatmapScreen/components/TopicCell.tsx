@@ -7,7 +7,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import type { TopicAccuracy } from '../../../../domain/statistics/accuracy';
 import { useLocalize } from '../../../../i18n';
-import { radii, spacing, useTheme } from '../../../../theme';
+import { radii, useTheme } from '../../../../theme';
 import { formatPercent } from '../formatPercent';
 import { CELL_PADDING } from '../gridLayout';
 
@@ -55,6 +55,6 @@ export function TopicCell({ accuracy, onPress }: TopicCellProps): ReactElement {
 const styles = StyleSheet.create({
   cell: { flexGrow: 1 },
   background: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  content: { flexGrow: 1, minHeight: 84, padding: CELL_PADDING, pointerEvents: 'none' },
-  name: { flexGrow: 1, paddingBottom: spacing.xs },
+  content: { flexGrow: 1, minHeight: 84, gap: 2, padding: CELL_PADDING, pointerEvents: 'none' },
+  name: { flexGrow: 1 },
 });
