@@ -70,7 +70,23 @@ test('resumes at the same question after a reload', async ({ page }) => {
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'Question 2 of 50' })).toBeVisible();
+  await expect(page.getByText('1 answered · 0 flagged')).toBeVisible();
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(1);
+});
+
+test('asks to delete an attempt that is dragged with a mouse, without opening it', async ({
+  page,
+}) => {
+  const rows = await openSampleHistory(page);
+  await rows.first().hover();
+  const { x, y } = await rows.first().boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x, y + 20, { steps: 10 });
+  await page.mouse.up();
+  await pressButton(page, 'Delete');
+
+  await expect(rows).toHaveCount(3);
 });
 
 test.describe('on a touch screen', () => {

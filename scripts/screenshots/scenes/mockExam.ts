@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { PREVIEW_STATE_KEY, type PreviewState } from '../../../dev/previewState';
 import { chooseAnswer, pressButton } from '../../../e2e/preview';
+import { questionBank } from '../../../src/content';
 import { defineScene } from '../scene';
 
 const MINUTE_MS = 60_000;
@@ -11,6 +12,21 @@ async function setPreviewState(page: Page, state: Partial<PreviewState>): Promis
     key: PREVIEW_STATE_KEY,
     json: JSON.stringify(state),
   });
+}
+
+/** Writes the correct answers into the stored running exam when the page next loads. */
+async function storeCorrectAnswers(page: Page): Promise<void> {
+  const correctIndexes = Object.fromEntries(
+    questionBank.questions.map(({ id, correctIndex }) => [id, correctIndex]),
+  );
+  await page.addInitScript(indexes => {
+    const key = 'teichaku/progress';
+    const record = JSON.parse(localStorage.getItem(key) ?? '');
+    for (const item of record.progress.runningMock.items) {
+      item.chosenIndex = indexes[item.questionId];
+    }
+    localStorage.setItem(key, JSON.stringify(record));
+  }, correctIndexes);
 }
 
 /** Presses the button whose label is `title` followed by a status. */
@@ -58,6 +74,21 @@ defineScene('mock last minute', 'freshInstall', async ({ page, t, capture }) => 
   await setPreviewState(page, { clockOffsetMs: 59 * MINUTE_MS });
   await page.getByRole('timer').getByText(/^00:/).waitFor();
   await capture('mock-last-minute');
+});
+
+defineScene('mock passed', 'freshInstall', async ({ page, t, capture }) => {
+  await pressCard(page, t('mock.title'));
+  await pressButton(page, t('mock.setup.start'));
+  await page.getByRole('timer').waitFor();
+  await storeCorrectAnswers(page);
+  await page.reload();
+  await pressButton(page, t('mock.exam.submitLabel'));
+  await pressButton(page, t('mock.submitDialog.confirm'));
+  await capture('mock-result-passed');
+  await pressButton(page, t('common.done'));
+  await pressCard(page, t('mock.title'));
+  await pressCard(page, t('mock.history.title'));
+  await capture('mock-history-passed');
 });
 
 defineScene('mock history', 'sampleProgress', async ({ page, t, capture }) => {

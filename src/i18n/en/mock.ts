@@ -46,13 +46,12 @@ export const mock = {
   submitDialog: {
     title: 'Submit your answers?',
     message: 'You can’t change them afterwards.',
-    blankMessage: 'Blank questions count as wrong, and you can’t change your answers afterwards.',
+    blankMessage: 'Blank questions count as wrong.',
     confirm: 'Submit and see result',
   },
   leaveDialog: {
     title: 'Leave the exam?',
-    message:
-      'If you continue later, your answers are kept and the clock keeps running. If you discard the exam, they are deleted with no score.',
+    message: 'The clock keeps running while you are away. Discarding deletes your answers.',
     continueLater: 'Continue later',
     discard: 'Discard',
   },

@@ -48,13 +48,12 @@ export const mock: JapaneseTable<typeof english> = {
   submitDialog: {
     title: '提出しますか？',
     message: '提出後は解答を変更できません。',
-    blankMessage: '未解答の問題は不正解になります。提出後は解答を変更できません。',
+    blankMessage: '未解答は不正解になります。',
     confirm: '提出して結果を見る',
   },
   leaveDialog: {
-    title: '試験を中断しますか？',
-    message:
-      'あとで続ける場合、解答は残りますが時間は進みます。破棄すると解答は消え、採点されません。',
+    title: '中断しますか？',
+    message: '中断中も時間は進みます。破棄すると解答は消えます。',
     continueLater: 'あとで続ける',
     discard: '破棄する',
   },
@@ -65,7 +64,7 @@ export const mock: JapaneseTable<typeof english> = {
     pointsBelow_other: '合格ライン{{passLine}}%まであと{{count}}ポイント',
     noAnswersSpare: 'あと1問間違えると不合格でした',
     answersSpare_other: '{{count}}問の余裕があります',
-    answersNeeded_other: 'あと{{count}}問正解で合格です',
+    answersNeeded_other: 'あと{{count}}問正解で合格',
     timeUsed: '解答時間 {{duration}}',
     timedOut: '時間切れのため自動提出',
     byArea: '分野別の正答率',

@@ -67,8 +67,7 @@ export function MockSetupScreen({ navigation }: RootScreenProps<'MockSetup'>): R
     <StackScreen
       header={<ScreenHeader title={t('mock.title')} />}
       footer={
-        <TapGuard style={styles.footer}>
-          {runningMock && <RunningMockStatus mock={runningMock} />}
+        <TapGuard>
           <Button
             variant="accent"
             icon={Play}
@@ -78,6 +77,11 @@ export function MockSetupScreen({ navigation }: RootScreenProps<'MockSetup'>): R
         </TapGuard>
       }
     >
+      {runningMock && (
+        <Card>
+          <RunningMockStatus mock={runningMock} />
+        </Card>
+      )}
       <FormatCard />
       <HistoryLink onPress={() => navigation.navigate('MockHistory', undefined, { pop: true })} />
       <AllocationCard />
@@ -94,5 +98,4 @@ export function MockSetupScreen({ navigation }: RootScreenProps<'MockSetup'>): R
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   linkTexts: { flex: 1 },
-  footer: { gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -30,6 +30,14 @@ export function AttemptRow({ entry, onOpen, onDelete }: AttemptRowProps): ReactE
   const isLargeText = useIsLargeText();
   const date = useFormatDate()(entry.submittedAt, 'dateAndTime');
   const verdict = t(entry.isPassed ? 'mock.passed' : 'mock.notPassed');
+  // The row moves with the pointer, so the end of a swipe can also arrive as a press.
+  const isSwiping = useRef(false);
+
+  const handlePress = (): void => {
+    if (!isSwiping.current) {
+      onOpen();
+    }
+  };
 
   const renderDeletePanel = (): ReactElement => (
     <View style={styles.deletePanel}>
@@ -42,6 +50,12 @@ export function AttemptRow({ entry, onOpen, onDelete }: AttemptRowProps): ReactE
       overshootRight={false}
       dragOffsetFromLeftEdge={RIGHT_SWIPE_OFFSET}
       renderRightActions={renderDeletePanel}
+      onSwipeableOpenStartDrag={() => {
+        isSwiping.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiping.current = false;
+      }}
       onSwipeableOpen={(_direction, swipeable) => {
         swipeable.close();
         onDelete();
@@ -51,7 +65,7 @@ export function AttemptRow({ entry, onOpen, onDelete }: AttemptRowProps): ReactE
       <Card style={styles.card}>
         <Touchable
           aria-label={`${date}, ${t('mock.scoreSummary', { ...entry })}, ${verdict}`}
-          onPress={onOpen}
+          onPress={handlePress}
           style={[styles.link, isLargeText && styles.stackedLink]}
         >
           <View style={[styles.score, entry.isPassed && styles.passedScore]}>

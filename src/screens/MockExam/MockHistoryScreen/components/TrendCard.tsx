@@ -73,7 +73,7 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
           },
           {
             label: t('mock.history.passedCount'),
-            value: `${history.filter(entry => entry.isPassed).length} / ${history.length}`,
+            value: `${history.filter(entry => entry.isPassed).length}/${history.length}`,
           },
         ]}
       />

@@ -32,6 +32,17 @@ export function TrendPlot({ scores }: { scores: MockScore[] }): ReactElement {
     <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
+          {scores.map(({ percent }, index) => (
+            <Line
+              key={index}
+              x1={getX(index)}
+              x2={getX(index)}
+              y1={getY(percent)}
+              y2={HEIGHT}
+              stroke={colors.accentGlow}
+              strokeWidth={2}
+            />
+          ))}
           <Polygon
             points={`${getX(0)},${HEIGHT} ${points} ${getX(scores.length - 1)},${HEIGHT}`}
             fill={colors.accentGlow}

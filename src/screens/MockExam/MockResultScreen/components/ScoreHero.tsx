@@ -9,10 +9,11 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Tag } from '../../../../components/atoms/Tag';
 import { ScoreGauge } from '../../../../components/molecules/ScoreGauge';
 import type { MockResult } from '../../../../domain/mockExam/mockResult';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
 import { contentColumn, createThemedStyles, spacing } from '../../../../theme';
 import { formatDuration } from '../../formatDuration';
-import { formatPointGap, formatQuestionGap } from '../resultText';
+import { formatFraction, formatPointGap, formatQuestionGap } from '../resultText';
 
 const TAG_COLORS = { color: 'onNavy', background: 'navyControl' } as const;
 const OVERSCROLL_HEIGHT = 1000;
@@ -21,16 +22,17 @@ export function ScoreHero({ result }: { result: MockResult }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatDate = useFormatDate();
+  const isLargeText = useIsLargeText();
   const { score, isTimedOut } = result;
   return (
     <View style={styles.hero}>
       <View style={styles.overscroll} />
       <View style={styles.content}>
         <ScoreGauge
-          size="large"
+          size={isLargeText ? 'small' : 'large'}
           onNavy
           percent={score.percent}
-          caption={t('mock.correctOfTotal', { ...score })}
+          caption={isLargeText ? formatFraction(score) : t('mock.correctOfTotal', { ...score })}
           aria-label={t('mock.scoreSummary', { ...score })}
         />
         <AppText

@@ -7,6 +7,7 @@ import { Card } from '../../../../components/atoms/Card';
 import { Chip } from '../../../../components/atoms/Chip';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import type { ReviewTopic } from '../../../../domain/mockExam/mockResult';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useStartStudy } from '../../../../hooks/useStartStudy';
 import { useLocalize } from '../../../../i18n';
 import { spacing } from '../../../../theme';
@@ -14,11 +15,12 @@ import { spacing } from '../../../../theme';
 export function TopicCard({ reviewTopics }: { reviewTopics: ReviewTopic[] }): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalize();
+  const isLargeText = useIsLargeText();
   const startStudy = useStartStudy();
   return (
     <Card style={styles.card}>
       <SectionHeader title={t('mock.result.topicsTitle')} detail={t('mock.result.topicsHint')} />
-      <View style={styles.chips}>
+      <View style={[styles.chips, isLargeText && styles.largeChips]}>
         {reviewTopics.map(({ topic, missedCount }) => {
           const values = { topic: localize(topic.name), missedCount };
           return (
@@ -39,4 +41,6 @@ export function TopicCard({ reviewTopics }: { reviewTopics: ReviewTopic[] }): Re
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  // A large chip fills its touch target, which otherwise separates the rows.
+  largeChips: { rowGap: spacing.sm, paddingVertical: spacing.sm },
 });

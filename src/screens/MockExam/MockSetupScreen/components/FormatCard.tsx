@@ -34,7 +34,7 @@ export function FormatCard(): ReactElement {
               accessible
               role="group"
               aria-label={`${value} ${unit}`}
-              style={styles.fact}
+              style={isLargeText ? styles.stackedFact : styles.fact}
             >
               <AppText variant={isLargeText ? 'title' : 'display'} font="figures" color={color}>
                 {value}
@@ -66,4 +66,10 @@ const useStyles = createThemedStyles(colors => ({
   },
   factRow: { flexDirection: 'row' },
   fact: { flexGrow: 1, alignItems: 'center' },
+  stackedFact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 }));
