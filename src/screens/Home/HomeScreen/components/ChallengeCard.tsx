@@ -72,8 +72,10 @@ export function ChallengeCard(): ReactElement {
   return (
     <Card>
       <View style={isLargeText ? styles.stackedHeader : styles.header}>
-        <View style={[styles.header, !isLargeText && styles.flexible]}>
-          <IconBadge icon={Flame} color="warning" fill="warningFill" background="warningTint" />
+        <View style={[styles.summary, !isLargeText && styles.flexible]}>
+          {!isLargeText && (
+            <IconBadge icon={Flame} color="warning" fill="warningFill" background="warningTint" />
+          )}
           <View style={styles.flexible}>
             <AppText role="heading" variant="label">
               {t('home.challenge.title')}
@@ -103,7 +105,8 @@ export function ChallengeCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedHeader: { gap: spacing.md },
   flexible: { flex: 1 },
   week: { gap: spacing.sm },

@@ -66,7 +66,10 @@ export function StageCard(): ReactElement {
         {STAGES.filter(stage => counts[stage] > 0).map(stage => (
           <View
             key={stage}
-            style={{ flexGrow: counts[stage], backgroundColor: colors[STAGE_COLORS[stage]] }}
+            style={[
+              styles.segment,
+              { flexGrow: counts[stage], backgroundColor: colors[STAGE_COLORS[stage]] },
+            ]}
           />
         ))}
       </View>
@@ -79,6 +82,7 @@ export function StageCard(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { height: 16, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radii.pill },
+  segment: { minWidth: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   swatch: { width: 14, height: 14, borderRadius: 4 },
   texts: { flex: 1 },

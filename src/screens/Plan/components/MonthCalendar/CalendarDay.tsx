@@ -9,6 +9,7 @@ import { Icon, type LucideIcon } from '../../../../components/atoms/Icon';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { getStartOfDate, type LocalDate } from '../../../../domain/time/localDate';
 import { useAppSelector } from '../../../../hooks/useAppStore';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
 import { selectToday } from '../../../../store/selectors';
 import {
@@ -49,6 +50,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
   const styles = useStyles();
   const { colors } = useTheme();
   const formatDate = useFormatDate();
+  const isLargeText = useIsLargeText();
   const today = useAppSelector(selectToday);
   const { minDate, maxDate, selectedDate, getMark, onSelect } = useContext(DayOptionsContext);
   if (dateData === undefined) {
@@ -81,7 +83,9 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
         ]}
       >
         <AppText
-          variant="note"
+          variant={isLargeText ? 'caption' : 'note'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           font="figures"
           weight={isDisabled ? 'regular' : 'bold'}
           color={mark?.color ?? (isDisabled ? 'strongBorder' : 'text')}
@@ -95,7 +99,7 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
 }
 
 const useStyles = createThemedStyles(colors => ({
-  touchTarget: { flexGrow: 1, alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, padding: 2 },
+  touchTarget: { flexGrow: 1, alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, padding: 1 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
