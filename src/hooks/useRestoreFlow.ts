@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../components/organisms/Toast';
 import { getI18n } from '../i18n';
 import { type Backup, BackupError, MAX_BACKUP_MEGABYTES, readBackup } from '../persistence/backup';
+import type { PickedFile } from '../services/files';
 import { restoreBackup } from '../store/dataThunks';
 import { reportError } from '../store/errorThunks';
 import { enableReminder } from '../store/reminderThunks';
@@ -21,7 +22,7 @@ export interface RestoreFlow {
   step: RestoreStep;
   /** The progress of the `validating` and `writing` phases. */
   percent: number;
-  pickBackup(): Promise<void>;
+  pickBackup(): void;
   writeBackup(backup: Backup): Promise<void>;
   dismiss(): void;
 }
@@ -36,26 +37,32 @@ export function useRestoreFlow(): RestoreFlow {
   const [step, setStep] = useState<RestoreStep>({ phase: 'idle' });
   const dismiss = (): void => setStep({ phase: 'idle' });
 
-  async function pickBackup(): Promise<void> {
-    if (step.phase === 'picking') {
-      return;
-    }
-    setStep({ phase: 'picking' });
-    try {
-      const file = await filePicker.pickFile();
-      if (file === null) {
-        dismiss();
-        return;
-      }
-      setStep({ phase: 'validating' });
-      const backup = await runTask(onProgress => readBackup(file, onProgress));
-      setStep({ phase: 'confirming', backup });
-    } catch (error) {
-      const problem = error instanceof BackupError ? error.problem : 'unreadable';
-      const cause = t(`backup.refusal.causes.${problem}`, { megabytes: MAX_BACKUP_MEGABYTES });
-      setStep({ phase: 'refused', cause });
-      // The detail of a `BackupError` can quote the file, which may be any private document.
-      dispatch(reportError('readBackup', error instanceof BackupError ? problem : error));
+  function refuseFile(error: unknown): RestoreStep {
+    const problem = error instanceof BackupError ? error.problem : 'unreadable';
+    // The detail of a `BackupError` can quote the file, which may be any private document.
+    dispatch(reportError('readBackup', error instanceof BackupError ? problem : error));
+    const cause = t(`backup.refusal.causes.${problem}`, { megabytes: MAX_BACKUP_MEGABYTES });
+    return { phase: 'refused', cause };
+  }
+
+  async function validateFile(file: PickedFile): Promise<void> {
+    const validatingStep: RestoreStep = { phase: 'validating' };
+    setStep(validatingStep);
+    const nextStep = await runTask(onProgress => readBackup(file, onProgress)).then(
+      (backup): RestoreStep => ({ phase: 'confirming', backup }),
+      refuseFile,
+    );
+    // A cloud file can take long to read, and the learner may have cancelled in the meantime.
+    setStep(currentStep => (currentStep === validatingStep ? nextStep : currentStep));
+  }
+
+  function pickBackup(): void {
+    if (step.phase !== 'picking') {
+      setStep({ phase: 'picking' });
+      filePicker.pickFile().then(
+        file => (file === null ? dismiss() : validateFile(file)),
+        (error: unknown) => setStep(refuseFile(error)),
+      );
     }
   }
 

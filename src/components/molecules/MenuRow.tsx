@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   label: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,7 +1,7 @@
 export const settings = {
   study: {
     title: 'Study',
-    newPerDay: 'New questions a day',
+    newPerDay: 'New per day',
     newPerDayHelp_one: 'Each day’s review adds {{count}} question you have not seen yet.',
     newPerDayHelp_other: 'Each day’s review adds up to {{count}} questions you have not seen yet.',
     newPaused: 'New questions are paused. Reviews bring back only what you have studied.',
@@ -18,7 +18,7 @@ export const settings = {
     switchDetail: 'Skipped once the day’s challenge is done',
     time: 'Reminder time',
     permissionDenied:
-      'Notifications are not allowed for Teichaku, so the reminder is off. Allow them in system settings, then turn it on again.',
+      'Notifications are not allowed. Allow them in system settings, then turn the reminder on again.',
     openSettings: 'Open system settings',
     openSettingsFailed: 'Could not open system settings. Open them from your home screen.',
     syncFailed: 'Could not update the reminders on this phone.',

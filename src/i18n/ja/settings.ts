@@ -4,8 +4,8 @@ import type { JapaneseTable } from '../japaneseTable';
 export const settings: JapaneseTable<typeof english> = {
   study: {
     title: '学習',
-    newPerDay: '1日の新規問題',
-    newPerDayHelp_other: '毎日の復習に、まだ解いていない問題を{{count}}問まで加えます。',
+    newPerDay: '1日の新規',
+    newPerDayHelp_other: '毎日の復習に、初めての問題を{{count}}問まで加えます。',
     newPaused: '新規問題はお休み中です。復習には、解いたことのある問題だけが出ます。',
     memoryTarget: '記憶の目標',
     memoryTargetHelp:
@@ -17,10 +17,10 @@ export const settings: JapaneseTable<typeof english> = {
   reminder: {
     title: 'リマインダー',
     switch: '毎日お知らせする',
-    switchDetail: 'チャレンジを終えた日は届きません',
+    switchDetail: 'チャレンジ完了の日はお休み',
     time: '通知の時刻',
     permissionDenied:
-      '通知が許可されていないため、リマインダーをオフにしました。端末の設定で通知を許可してから、もう一度オンにしてください。',
+      '通知が許可されていません。端末の設定で許可してから、もう一度オンにしてください。',
     openSettings: '端末の設定を開く',
     openSettingsFailed: '端末の設定を開けませんでした。ホーム画面から開いてください。',
     syncFailed: 'リマインダーを更新できませんでした。',
@@ -40,7 +40,7 @@ export const settings: JapaneseTable<typeof english> = {
   },
   reset: {
     title: '学習記録をリセット',
-    detail: '設定は残して、最初からやり直します',
+    detail: '設定はそのまま残ります',
     question: '学習記録をリセットしますか？',
     consequence:
       '解答の履歴、復習の予定、連続記録、模擬試験の結果、ブックマークをすべて削除します。元には戻せません。設定はそのまま残ります。',

@@ -19,6 +19,7 @@ export function RestoreDialog({ flow }: { flow: RestoreFlow }): ReactElement | n
   const { step, percent, writeBackup, dismiss } = flow;
   const dialogProps = { contentKey: step.phase, onDismiss: dismiss };
   const closeAction: DialogAction = { label: t('common.close'), variant: 'text', onPress: dismiss };
+  const cancelAction: DialogAction = { ...closeAction, label: t('common.cancel') };
 
   switch (step.phase) {
     case 'idle':
@@ -27,13 +28,14 @@ export function RestoreDialog({ flow }: { flow: RestoreFlow }): ReactElement | n
     case 'validating':
     case 'writing': {
       const title = t(`backup.restore.${step.phase}`);
+      const isCancellable = step.phase === 'validating';
       return (
         <Dialog
           {...dialogProps}
           title={title}
           message={t('backup.restore.keepOpen')}
-          actions={[]}
-          onDismiss={noop}
+          actions={isCancellable ? [cancelAction] : []}
+          onDismiss={isCancellable ? dismiss : noop}
         >
           <ProgressBar key={step.phase} percent={percent} aria-label={title} />
         </Dialog>
@@ -53,7 +55,7 @@ export function RestoreDialog({ flow }: { flow: RestoreFlow }): ReactElement | n
               variant: 'danger',
               onPress: () => writeBackup(step.backup),
             },
-            { ...closeAction, label: t('common.cancel') },
+            cancelAction,
           ]}
         >
           <BackupComparison backupProgress={step.backup.progress} />
