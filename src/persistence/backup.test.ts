@@ -1,9 +1,10 @@
 import noop from 'lodash/noop';
 import set from 'lodash/set';
 
+import { buildProgress, buildSettings, NOW } from '../../test/builders';
 import { buildPickedFile } from '../../test/fakes/FakeFiles';
 import { BACKUP_V1_TEXT } from '../../test/fixtures';
-import { readBackup } from './backup';
+import { createBackupFile, readBackup } from './backup';
 
 const INDENTED_TEXT = JSON.stringify(JSON.parse(BACKUP_V1_TEXT), null, 2);
 
@@ -73,5 +74,16 @@ describe('readBackup', () => {
     await expect(readText(' '.repeat(50 * 1024 * 1024 + 1), null)).rejects.toMatchObject({
       problem: 'tooLarge',
     });
+  });
+});
+
+describe('createBackupFile', () => {
+  it('refuses a history that would be too large to restore', () => {
+    const [log] = JSON.parse(BACKUP_V1_TEXT).reviewLogs;
+    const history = { reviewLogs: Array(400_000).fill(log), mockAttempts: [] };
+
+    expect(() => createBackupFile(buildProgress(), history, buildSettings(), NOW)).toThrow(
+      /tooLarge/,
+    );
   });
 });

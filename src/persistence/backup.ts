@@ -64,6 +64,7 @@ export interface Backup extends ArchivedProgress {
   preferences: Preferences;
 }
 
+/** Throws `BackupError` rather than create a file that is too large to be restored. */
 export function createBackupFile(
   progress: Progress,
   history: FullHistory,
@@ -79,6 +80,7 @@ export function createBackupFile(
     mockAttempts: history.mockAttempts,
     reviewLogs: history.reviewLogs,
   });
+  checkSize(text.length);
   return { name: `${APP_NAME}-backup-${toLocalDate(exportedAt)}.json`, text };
 }
 

@@ -5,6 +5,8 @@ export const backup = {
     title: 'Export a backup',
     detail: 'Progress and settings in one file',
     running: 'Preparing the backup…',
+    tooLarge:
+      'Your progress is over the {{megabytes}} MB that a backup can hold. Nothing has been changed.',
     failed:
       'Could not export the backup. Nothing has been changed. Check that the phone has free space, then try again.',
   },

@@ -8,6 +8,8 @@ export const backup: JapaneseTable<typeof english> = {
     title: 'バックアップを保存',
     detail: '記録と設定を書き出す',
     running: 'バックアップを作成中…',
+    tooLarge:
+      '学習記録がバックアップの上限（{{megabytes}}MB）を超えています。記録には手を加えていません。',
     failed:
       'バックアップを書き出せませんでした。記録は変更していません。端末の空き容量を確認して、もう一度お試しください。',
   },

@@ -7,6 +7,7 @@ import { Callout } from '../../../../components/molecules/Callout';
 import { LinkRow, RowFooter } from '../../../../components/molecules/MenuRow';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useTaskProgress } from '../../../../hooks/useTaskProgress';
+import { BackupError, MAX_BACKUP_MEGABYTES } from '../../../../persistence/backup';
 import { exportBackup } from '../../../../store/dataThunks';
 import { reportError } from '../../../../store/errorThunks';
 
@@ -18,7 +19,7 @@ export function ExportRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { percent, runTask } = useTaskProgress();
-  const [phase, setPhase] = useState<'idle' | 'exporting' | 'failed'>('idle');
+  const [phase, setPhase] = useState<'idle' | 'exporting' | 'failed' | 'tooLarge'>('idle');
   const isExporting = phase === 'exporting';
 
   async function startExport(): Promise<void> {
@@ -27,7 +28,7 @@ export function ExportRow(): ReactElement {
       await runTask(onProgress => dispatch(exportBackup(onProgress)));
       setPhase('idle');
     } catch (error) {
-      setPhase('failed');
+      setPhase(error instanceof BackupError ? 'tooLarge' : 'failed');
       dispatch(reportError('export', error));
     }
   }
@@ -46,9 +47,12 @@ export function ExportRow(): ReactElement {
           <ProgressBar percent={percent} aria-label={t('backup.export.running')} />
         </RowFooter>
       )}
-      {phase === 'failed' && (
+      {(phase === 'failed' || phase === 'tooLarge') && (
         <RowFooter>
-          <Callout tone="danger" message={t('backup.export.failed')} />
+          <Callout
+            tone="danger"
+            message={t(`backup.export.${phase}`, { megabytes: MAX_BACKUP_MEGABYTES })}
+          />
         </RowFooter>
       )}
     </>
