@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
-import { ProgressBar } from '../../../../components/atoms/ProgressBar';
+import { PassLineRow } from '../../../../components/molecules/PassLineRow';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
 import type { AreaReadiness } from '../../../../domain/plan/readiness';
@@ -19,20 +19,11 @@ function AreaRow({ area, percent }: AreaReadiness): ReactElement {
   const { t } = useTranslation();
   const name = useLocalize()(area.name);
   return (
-    <View>
-      <View aria-hidden style={styles.labels}>
-        <AppText variant="note" style={styles.name}>
-          {name}
-        </AppText>
-        <AppText variant="note" weight="bold" font="figures">{`${percent}%`}</AppText>
-      </View>
-      <ProgressBar
-        percent={percent}
-        color={percent >= PASS_LINE_PERCENT ? 'accent' : 'warningFill'}
-        markerPercent={PASS_LINE_PERCENT}
-        aria-label={t('progress.areas.label', { area: name, percent })}
-      />
-    </View>
+    <PassLineRow
+      name={name}
+      percent={percent}
+      aria-label={t('progress.areas.label', { area: name, percent })}
+    />
   );
 }
 
@@ -61,6 +52,4 @@ export function AreaReadinessCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
-  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  name: { flex: 1 },
 });
