@@ -1,5 +1,5 @@
 // Writes the notices of the fonts and of every package in the phone bundles. Run it from the
-// project root after a change of dependencies: `npx tsx scripts/licenses/buildLicenses.ts`.
+// project root after a change of dependencies: `npm run licenses`.
 
 import { readFileSync, writeFileSync } from 'node:fs';
 

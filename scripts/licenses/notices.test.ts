@@ -26,7 +26,7 @@ it.each([
   expect(getPackageDirectory(sourcePath)).toBe(expectedDirectory);
 });
 
-describe('the output of `npx tsx scripts/licenses/buildLicenses.ts`', () => {
+describe('the output of `npm run licenses`', () => {
   it('has the current notice of every direct dependency', () => {
     const notices = Object.keys(dependencies).map(name =>
       readPackageNotice(`node_modules/${name}`),
