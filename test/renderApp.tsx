@@ -75,11 +75,21 @@ export function pressButton(name: string | RegExp) {
   return pressElement(screen.getByRole('button', { name }));
 }
 
+/** Tests run as iOS, where a tab is a button. The tab bar comes after any link of the same name. */
+export function getTab(name: string) {
+  return screen.getAllByRole('button', { name }).at(-1);
+}
+
 export function openTab(name: string) {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(getTab(name));
 }
 
 /** What the next launch would load: `progress` and `settings`. */
 export function readSavedData(services) {
   return new Repository(services, questionBank).load();
+}
+
+/** The `operation` of each queued error report. */
+export function readReportedOperations({ storage }) {
+  return JSON.parse(storage.values.get('errorReports')).map(report => report.operation);
 }

@@ -45,7 +45,3 @@ export async function resetAllProgress() {
   await typeResetKeyword('RESET');
   await pressButton('Reset');
 }
-
-export function readReportedOperations({ storage }) {
-  return JSON.parse(storage.values.get('errorReports')).map(report => report.operation);
-}

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import noop from 'lodash/noop';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { RootState } from '../store/rootReducer';
@@ -11,10 +10,22 @@ import { useAppStore } from './useAppStore';
  */
 export function useFocusedSelector<Selected>(selector: (state: RootState) => Selected): Selected {
   const store = useAppStore();
-  const isFocused = useIsFocused();
+  // `useIsFocused` would re-render the caller on every blur and focus, even for an unchanged value.
+  const navigation = useNavigation();
   const subscribe = useCallback(
-    (listener: () => void) => (isFocused ? store.subscribe(listener) : noop),
-    [isFocused, store],
+    (listener: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (navigation.isFocused()) {
+          listener();
+        }
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromStore();
+      };
+    },
+    [navigation, store],
   );
   return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }

@@ -6,7 +6,8 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ja as jaLocale } from 'date-fns/locale/ja';
 import { createInstance, type i18n } from 'i18next';
 import memoize from 'lodash/memoize';
-import { useTranslation } from 'react-i18next';
+import { useContext } from 'react';
+import { I18nContext } from 'react-i18next';
 
 import type { FigureText } from '../domain/questions/figure';
 import type { Language } from '../domain/questions/language';
@@ -29,8 +30,9 @@ export const getI18n = memoize((language: Language): i18n => {
   return instance;
 });
 
+/** Every `AppText` calls this, and `useTranslation` would copy the i18n instance on each mount. */
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  return useContext(I18nContext).i18n.language as Language;
 }
 
 /** Returns a function that picks the current language from a question, topic or figure text. */

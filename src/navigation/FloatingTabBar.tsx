@@ -5,7 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '../components/atoms/AppText';
 import { Icon, type LucideIcon } from '../components/atoms/Icon';
@@ -14,6 +14,7 @@ import { useBottomGap } from '../hooks/useBottomInsets';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 import { TAB_BAR_HEIGHT } from '../theme/metrics';
+import { TabBarFade } from './TabBarFade';
 import type { TabParamList } from './types';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
@@ -22,6 +23,9 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Bookmarks: Bookmark,
   Settings,
 };
+
+// iOS has no trait for a tab, so VoiceOver would not present one as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps {
   name: keyof TabParamList;
@@ -37,7 +41,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
   const label = t(`common.tabs.${name}`);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
@@ -63,21 +67,24 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const bottom = useBottomGap();
   return (
-    <View style={[styles.layer, { bottom }]}>
-      <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            name={route.name as keyof TabParamList}
-            isSelected={index === state.index}
-            onPress={() => {
-              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name);
-            }}
-          />
-        ))}
+    <>
+      <TabBarFade />
+      <View style={[styles.layer, { bottom }]}>
+        <View role="tablist" collapsable={false} style={styles.bar}>
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              name={route.name as keyof TabParamList}
+              isSelected={index === state.index}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(route.name);
+              }}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -1,7 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Icon } from '../atoms/Icon';
@@ -16,7 +17,7 @@ interface CalloutProps {
 /** A problem, shown beside the control that it concerns and announced when it appears. */
 export function Callout({ tone, message, children }: CalloutProps): ReactElement {
   const { colors } = useTheme();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={[styles.callout, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View style={styles.row}>

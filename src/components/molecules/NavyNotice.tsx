@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
+    alignContent: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
     paddingLeft: spacing.lg,

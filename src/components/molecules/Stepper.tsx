@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
 
@@ -28,6 +29,8 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const valueText = `${value}${suffix}`;
+  useChangeAnnouncement(valueText);
   return (
     <View style={styles.row}>
       <IconButton
@@ -37,8 +40,8 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(clamp(value - step, min, max))}
       />
-      <AppText variant="stem" font="figures" centered aria-live="polite" style={styles.value}>
-        {`${value}${suffix}`}
+      <AppText variant="stem" font="figures" centered style={styles.value}>
+        {valueText}
       </AppText>
       <IconButton
         icon={Plus}

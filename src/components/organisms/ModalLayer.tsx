@@ -1,16 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createThemedStyles } from '../../theme';
+import { KeyboardAvoider } from '../atoms/KeyboardAvoider';
 import { TapGuard } from '../atoms/TapGuard';
 
 interface ModalLayerProps {
@@ -42,7 +36,7 @@ export function ModalLayer({
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoider style={styles.scrim}>
         <TapGuard
           contentKey={contentKey}
           style={[styles.content, style]}
@@ -56,7 +50,7 @@ export function ModalLayer({
           />
           {children}
         </TapGuard>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLifecycle } from '../../hooks/useLifecycle';
 import { saveChanges } from '../../store/dataThunks';
@@ -19,7 +20,7 @@ function SaveErrorBanner(): ReactElement {
   const retrySave = (): void => {
     void dispatch(saveChanges());
   };
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   // The system may end a background app, and the unsaved answers exist only in memory.
   useLifecycle('background', retrySave);
   return (

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { addAnswer, buildProgress } from '../../../test/builders';
-import { pressButton, readSavedData, relaunchApp, renderApp } from '../../../test/renderApp';
+import {
+  pressButton,
+  readReportedOperations,
+  readSavedData,
+  relaunchApp,
+  renderApp,
+} from '../../../test/renderApp';
 import { chooseWrongAnswer, completeQuestions } from '../../../test/studyActions';
 import { questionBank } from '../../content';
 
@@ -10,10 +16,6 @@ const LOAD_ERROR = 'Could not load your progress';
 
 function renderAppWithOneAnswer() {
   return renderApp({ progress: addAnswer(buildProgress(), 'sql-01', { source: 'review' }) });
-}
-
-function readReportedOperations({ storage }) {
-  return JSON.parse(storage.values.get('errorReports')).map(report => report.operation);
 }
 
 describe('a failed save', () => {

@@ -16,13 +16,22 @@ const BORDER_WIDTH = 1;
 interface TableRowProps {
   cells: string[];
   columns: TableColumn[];
-  isHeader?: boolean;
+  /** The column names. Absent for the header row itself. */
+  header?: string[];
 }
 
-function TableRow({ cells, columns, isHeader = false }: TableRowProps): ReactElement {
+function TableRow({ cells, columns, header }: TableRowProps): ReactElement {
   const styles = useStyles();
+  const isHeader = header === undefined;
+  // Phones have no table semantics, so a row is read as one element that names its columns.
+  const label = header?.map((name, index) => `${name} ${cells[index]}`.trim()).join(', ');
   return (
-    <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
+    <View
+      accessible
+      role="row"
+      aria-label={label}
+      style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}
+    >
       {columns.map(({ width, isNumeric }, index) => (
         <View
           key={index}
@@ -63,9 +72,9 @@ export function Table({ figure, isInRow = false }: TableProps): ReactElement {
     const columns = fitColumns(measures, viewportWidth - 2 * ROW_PADDING);
     return (
       <View role="table" aria-label={caption}>
-        <TableRow cells={header} columns={columns} isHeader />
+        <TableRow cells={header} columns={columns} />
         {rows.map((cells, index) => (
-          <TableRow key={index} cells={cells} columns={columns} />
+          <TableRow key={index} cells={cells} columns={columns} header={header} />
         ))}
       </View>
     );

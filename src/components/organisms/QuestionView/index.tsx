@@ -66,7 +66,7 @@ export function QuestionView({
     <View style={styles.container}>
       <Stem stem={question.stem} />
       {question.figure && <FigureView key={question.id} figure={question.figure} />}
-      <View role="radiogroup" style={styles.choices}>
+      <View role="radiogroup" collapsable={false} style={styles.choices}>
         {choiceOrder.map((choiceIndex, position) => (
           <View
             key={choiceIndex}

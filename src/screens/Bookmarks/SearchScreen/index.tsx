@@ -2,16 +2,18 @@ import isEqual from 'lodash/isEqual';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
+import { KeyboardAvoider } from '../../../components/atoms/KeyboardAvoider';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { pageStyles } from '../../../components/templates/pageStyles';
 import { ScreenFooter } from '../../../components/templates/ScreenFooter';
 import { ScreenFrame } from '../../../components/templates/ScreenFrame';
 import type { Question } from '../../../domain/questions/question';
 import { NO_FILTERS } from '../../../domain/search/questionFilters';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useStartStudy } from '../../../hooks/useStartStudy';
 import { selectSearchResults } from '../../../store/bookmarkSelectors';
@@ -28,8 +30,10 @@ export function SearchScreen(): ReactElement {
   // The typed character is drawn before the rows that match it.
   const deferredQuery = useDeferredValue(query);
   const questions = useFocusedSelector(state => selectSearchResults(state, deferredQuery, filters));
+  const resultCount = t('common.questionCount', { count: questions.length });
   const listRef = useRef<FlatList<Question>>(null);
 
+  useChangeAnnouncement(resultCount);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [deferredQuery]);
@@ -40,7 +44,7 @@ export function SearchScreen(): ReactElement {
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoider style={styles.fill}>
       <ScreenFrame>
         <SearchBar query={query} onQueryChange={setQuery} />
         {/* A change of results moves another control under the finger. */}
@@ -56,8 +60,8 @@ export function SearchScreen(): ReactElement {
             ListHeaderComponent={
               <View>
                 <FilterChips filters={filters} onChange={setFilters} />
-                <AppText role="status" aria-live="polite" variant="caption" color="secondaryText">
-                  {t('common.questionCount', { count: questions.length })}
+                <AppText role="status" variant="caption" color="secondaryText">
+                  {resultCount}
                 </AppText>
               </View>
             }
@@ -81,7 +85,7 @@ export function SearchScreen(): ReactElement {
           </ScreenFooter>
         </TapGuard>
       </ScreenFrame>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProgress, buildReviewCard } from '../../../../test/builders';
-import { pressButton, relaunchApp, renderApp } from '../../../../test/renderApp';
+import {
+  getTab,
+  pressButton,
+  pressElement,
+  relaunchApp,
+  renderApp,
+} from '../../../../test/renderApp';
 import { completeQuestions } from '../../../../test/studyActions';
 
 const DISCLAIMER = /Teichaku is unofficial/;
@@ -58,7 +64,8 @@ it('shows 7 new after three answers and a relaunch', async () => {
 it.each(['Heatmap', 'Settings'])('links to the %s tab', async name => {
   await renderApp();
 
-  await pressButton(name);
+  const [link] = screen.getAllByRole('button', { name });
+  await pressElement(link);
 
-  expect(screen.getByRole('tab', { name })).toBeSelected();
+  expect(getTab(name)).toBeSelected();
 });

@@ -5,7 +5,7 @@ import { TapGuard } from '../../../components/atoms/TapGuard';
 import { TabScreen } from '../../../components/templates/TabScreen';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectDailyPlan } from '../../../store/planSelectors';
-import { selectSettings } from '../../../store/selectors';
+import { selectRunningMock, selectSettings } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { PaceNotice } from '../../Plan/components/PaceNotice';
 import { ChallengeCard } from './components/ChallengeCard';
@@ -20,10 +20,12 @@ import { TodayCard } from './components/TodayCard';
 export function HomeScreen(): ReactElement {
   const plan = useFocusedSelector(selectDailyPlan);
   const { disclaimerDismissed } = useFocusedSelector(selectSettings);
+  const isMockRunning = useFocusedSelector(selectRunningMock) !== null;
   const { action, examDateState, paceWarning } = plan;
   return (
     <TabScreen>
       <HomeHeader countdown={plan} />
+      {isMockRunning && <MockCard />}
       <TodayCard action={action} />
       {/* A notice that closes moves the next card under the finger. */}
       <TapGuard contentKey={`${paceWarning === null} ${disclaimerDismissed}`} style={styles.cards}>
@@ -32,7 +34,7 @@ export function HomeScreen(): ReactElement {
         {!disclaimerDismissed && <DisclaimerBanner />}
         <ChallengeCard />
         <ReadinessCard />
-        <MockCard />
+        {!isMockRunning && <MockCard />}
         <HomeLinks />
       </TapGuard>
     </TabScreen>

@@ -79,16 +79,11 @@ export function MockHistoryScreen({ navigation }: RootScreenProps<'MockHistory'>
       <TapGuard contentKey={entryToDelete?.id} style={styles.page}>
         <FlatList
           data={history}
+          windowSize={5}
           contentContainerStyle={[pageStyles.content, styles.list, { paddingBottom }]}
           ListHeaderComponent={history.length > 0 ? listHeader : null}
           ListEmptyComponent={emptyState}
-          renderItem={({ item }) => (
-            <AttemptRow
-              entry={item}
-              onOpen={() => navigation.navigate('MockResult', { attemptId: item.id })}
-              onDelete={() => setEntryToDelete(item)}
-            />
-          )}
+          renderItem={({ item }) => <AttemptRow entry={item} onDelete={setEntryToDelete} />}
         />
       </TapGuard>
       {entryToDelete && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
 import { Icon, type LucideIcon } from '../../../components/atoms/Icon';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
 interface PlanNoticeProps {
@@ -16,11 +17,12 @@ interface PlanNoticeProps {
 /** A problem with the plan, and the one tap that solves it. */
 export function PlanNotice({ icon, message, detail, action }: PlanNoticeProps): ReactElement {
   const styles = useStyles();
+  useChangeAnnouncement(message);
   return (
     <View style={styles.notice}>
       <View style={styles.row}>
         <Icon icon={icon} color="warning" />
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <AppText variant="note" weight="bold">
             {message}
           </AppText>

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/atoms/AppText';
 import { ResetDialog } from '../../../components/organisms/ResetDialog';
-import { RestoreDialog } from '../../../components/organisms/RestoreDialog';
 import { TabScreen } from '../../../components/templates/TabScreen';
-import { useRestoreFlow } from '../../../hooks/useRestoreFlow';
 import { AboutSection } from './components/AboutSection';
 import { DataSection } from './components/DataSection';
 import { DisplaySection } from './components/DisplaySection';
@@ -14,7 +12,6 @@ import { StudySection } from './components/StudySection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const restoreFlow = useRestoreFlow();
   const [isResetOpen, setIsResetOpen] = useState(false);
   return (
     <>
@@ -25,10 +22,9 @@ export function SettingsScreen(): ReactElement {
         <StudySection />
         <ReminderSection />
         <DisplaySection />
-        <DataSection onRestore={restoreFlow.pickBackup} onReset={() => setIsResetOpen(true)} />
+        <DataSection onReset={() => setIsResetOpen(true)} />
         <AboutSection />
       </TabScreen>
-      <RestoreDialog flow={restoreFlow} />
       {isResetOpen && <ResetDialog onClose={() => setIsResetOpen(false)} />}
     </>
   );

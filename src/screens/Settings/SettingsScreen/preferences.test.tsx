@@ -75,7 +75,7 @@ describe('the language', () => {
     await chooseOption('日本語');
     await relaunchApp(services);
 
-    expect(screen.getByRole('tab', { name: 'ホーム' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'ホーム' })).toBeOnTheScreen();
   });
 });
 

@@ -3,11 +3,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createLargeHistory } from '../../../../dev/largeHistory';
 import { addAnswer, buildProgress, NOW } from '../../../../test/builders';
 import { buildPickedFile } from '../../../../test/fakes/FakeFiles';
-import { advanceTime, pressButton, readSavedData } from '../../../../test/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  readReportedOperations,
+  readSavedData,
+} from '../../../../test/renderApp';
 import {
   buildBackupText,
   pickBackup,
-  readReportedOperations,
   renderSettings,
   resetAllProgress,
   restoreBackupText,

@@ -7,6 +7,7 @@ import {
   openTab,
   pressButton,
   pressElement,
+  readReportedOperations,
   readSavedData,
   relaunchApp,
   renderApp,
@@ -15,7 +16,6 @@ import {
 } from '../../../../test/renderApp';
 import {
   buildBackupText,
-  readReportedOperations,
   renderSettings,
   resetAllProgress,
   restoreBackupText,

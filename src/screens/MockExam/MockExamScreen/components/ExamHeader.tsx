@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { countMockItems, type RunningMock } from '../../../../domain/mockExam/mockAttempt';
+import { useChangeAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { contentColumn, spacing } from '../../../../theme';
 import { Countdown } from '../../components/Countdown';
@@ -18,6 +19,7 @@ export function ExamHeader({ mock }: { mock: RunningMock }): ReactElement {
   const isLargeText = useIsLargeText();
   const position = { number: mock.currentIndex + 1, total: mock.items.length };
   const title = t('mock.exam.position', position);
+  useChangeAnnouncement(title);
   return (
     <View style={styles.header}>
       <IconButton
@@ -27,13 +29,7 @@ export function ExamHeader({ mock }: { mock: RunningMock }): ReactElement {
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          aria-label={title}
-          aria-live="polite"
-          variant="label"
-          color="onNavy"
-        >
+        <AppText role="heading" aria-label={title} variant="label" color="onNavy">
           {isLargeText ? `${position.number}/${position.total}` : title}
         </AppText>
         {!isLargeText && (

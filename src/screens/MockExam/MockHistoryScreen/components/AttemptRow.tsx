@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -19,13 +20,14 @@ const RIGHT_SWIPE_OFFSET = 10_000;
 
 interface AttemptRowProps {
   entry: MockHistoryEntry;
-  onOpen: () => void;
   /** Called by a swipe to the left and by the delete button. */
-  onDelete: () => void;
+  onDelete: (entry: MockHistoryEntry) => void;
 }
 
-export function AttemptRow({ entry, onOpen, onDelete }: AttemptRowProps): ReactElement {
+/** Memoized, so that opening the delete dialog re-renders no row. */
+export const AttemptRow = memo(({ entry, onDelete }: AttemptRowProps): ReactElement => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const date = useFormatDate()(entry.submittedAt, 'dateAndTime');
@@ -35,7 +37,7 @@ export function AttemptRow({ entry, onOpen, onDelete }: AttemptRowProps): ReactE
 
   const handlePress = (): void => {
     if (!isSwiping.current) {
-      onOpen();
+      navigation.navigate('MockResult', { attemptId: entry.id });
     }
   };
 
@@ -58,7 +60,7 @@ export function AttemptRow({ entry, onOpen, onDelete }: AttemptRowProps): ReactE
       }}
       onSwipeableOpen={(_direction, swipeable) => {
         swipeable.close();
-        onDelete();
+        onDelete(entry);
       }}
       containerStyle={styles.container}
     >
@@ -86,12 +88,12 @@ export function AttemptRow({ entry, onOpen, onDelete }: AttemptRowProps): ReactE
           icon={Trash}
           color="secondaryText"
           aria-label={t('mock.history.deleteLabel', { date })}
-          onPress={onDelete}
+          onPress={() => onDelete(entry)}
         />
       </Card>
     </Swipeable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   container: { marginBottom: spacing.sm, borderRadius: radii.md },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +10,7 @@ import type { MissedItem } from '../../../../domain/mockExam/mockResult';
 import { useLocalize } from '../../../../i18n';
 import { spacing } from '../../../../theme';
 
-export function MissedQuestionRow({ item }: { item: MissedItem }): ReactElement {
+export const MissedQuestionRow = memo(({ item }: { item: MissedItem }): ReactElement => {
   const { t } = useTranslation();
   const localize = useLocalize();
   const navigation = useNavigation();
@@ -40,7 +40,7 @@ export function MissedQuestionRow({ item }: { item: MissedItem }): ReactElement 
       </AppText>
     </QuestionRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   answer: { paddingTop: spacing.xs },

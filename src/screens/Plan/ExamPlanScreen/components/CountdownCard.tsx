@@ -7,6 +7,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
 import type { ExamCountdown } from '../../../../domain/plan/examDate';
 import { getStartOfDate } from '../../../../domain/time/localDate';
+import { useChangeAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useAppStore';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
@@ -27,6 +28,8 @@ export function CountdownCard({ countdown }: { countdown: ExamCountdown }): Reac
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
   const { examDate } = useAppSelector(selectSettings);
+  const title = formatTitle(countdown, t);
+  useChangeAnnouncement(title);
 
   const formatDetail = (): string => {
     if (examDate === null) {
@@ -41,9 +44,9 @@ export function CountdownCard({ countdown }: { countdown: ExamCountdown }): Reac
 
   return (
     <View style={[styles.card, !isLargeText && styles.row]}>
-      <View aria-live="polite" style={!isLargeText && styles.texts}>
+      <View style={!isLargeText && styles.texts}>
         <AppText role="heading" variant="heading" color="onNavy">
-          {formatTitle(countdown, t)}
+          {title}
         </AppText>
         <AppText variant="note" color="onNavySecondary">
           {formatDetail()}

@@ -88,7 +88,7 @@ export function StudyCalendarCard({ firstDate }: { firstDate: LocalDate }): Reac
         getMark={getMark}
         onSelect={setSelectedDate}
       />
-      <View aria-live="polite" style={styles.selectedDay}>
+      <View accessible style={styles.selectedDay}>
         <AppText variant="note" weight="bold">
           {formatDate(getStartOfDate(selectedDate), 'weekdayAndDate')}
         </AppText>

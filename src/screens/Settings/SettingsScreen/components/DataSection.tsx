@@ -1,4 +1,3 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,23 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { MenuGroup } from '../../../../components/molecules/MenuGroup';
 import { LinkRow } from '../../../../components/molecules/MenuRow';
 import { ExportRow } from './ExportRow';
+import { RestoreRow } from './RestoreRow';
 
-interface DataSectionProps {
-  onRestore: () => void;
-  onReset: () => void;
-}
-
-export function DataSection({ onRestore, onReset }: DataSectionProps): ReactElement {
+export function DataSection({ onReset }: { onReset: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <MenuGroup title={t('backup.title')}>
       <ExportRow />
-      <LinkRow
-        icon={ArchiveRestore}
-        title={t('backup.restore.title')}
-        detail={t('backup.restore.detail')}
-        onPress={onRestore}
-      />
+      <RestoreRow />
       <LinkRow
         icon={Trash2}
         isDestructive

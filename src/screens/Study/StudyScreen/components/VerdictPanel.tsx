@@ -2,9 +2,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
@@ -13,6 +13,7 @@ import { Reveal } from '../../../../components/atoms/Reveal';
 import { ScreenFooter } from '../../../../components/templates/ScreenFooter';
 import type { ReviewLog } from '../../../../domain/progress/reviewLog';
 import { isRatable, type StudyAnswer } from '../../../../domain/study/answer';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { advanceSession } from '../../../../store/studyThunks';
@@ -63,7 +64,7 @@ export function VerdictPanel({
     ? title
     : `${title}\n${t('study.answerIs', { letter: correctLetter })}`;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Reveal>
