@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Services } from '../services';
 import type { ErrorReport } from '../services/errorReportSender';
-import { createSerialQueue, type SerialQueue } from './serialQueue';
+import { createSerialQueue, type SerialQueue } from '../services/serialQueue';
 import { ERROR_REPORTS_KEY } from './storageKeys';
 import { writeValue } from './storedValue';
 

@@ -2,8 +2,8 @@ import { combineSlices, type ThunkAction, type UnknownAction } from '@reduxjs/to
 
 import type { ErrorReportQueue } from '../persistence/errorReportQueue';
 import type { Repository } from '../persistence/repository';
-import type { SerialQueue } from '../persistence/serialQueue';
 import type { Services } from '../services';
+import type { SerialQueue } from '../services/serialQueue';
 import { clockSlice } from './clockSlice';
 import { historySlice } from './historySlice';
 import { reminderSlice } from './reminderSlice';

@@ -3,6 +3,7 @@ import type { NotificationSettings } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
 import type { Reminders, ReminderSchedule } from '../reminders';
+import { createSerialQueue } from '../serialQueue';
 
 const CHANNEL_ID = 'study-reminders';
 /** A drawable in android/app/src/main/res. */
@@ -10,7 +11,8 @@ const SMALL_ICON = 'ic_notification';
 /** The brand lime, darkened to stay visible in a light notification shade. */
 const SMALL_ICON_COLOR = '#5C8215';
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+/** An update takes many native calls, and overlapping updates would interleave them. */
+const enqueueUpdate = createSerialQueue();
 
 export const reminders: Reminders = {
   async requestPermission() {
@@ -43,13 +45,6 @@ async function canShowReminders({ authorizationStatus }: NotificationSettings): 
     authorizationStatus === AuthorizationStatus.AUTHORIZED ||
     authorizationStatus === AuthorizationStatus.PROVISIONAL;
   return isAuthorized && !(await notifee.isChannelBlocked(CHANNEL_ID));
-}
-
-/** An update takes many native calls, and overlapping updates would leave a mix of both. */
-function enqueueUpdate(update: () => Promise<void>): Promise<void> {
-  const result = lastUpdate.then(update, update);
-  lastUpdate = result;
-  return result;
 }
 
 async function replaceTriggers(schedule: ReminderSchedule): Promise<void> {
