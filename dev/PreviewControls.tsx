@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { type ReactElement, useSyncExternalStore } from 'react';
 
 import { getActivity, subscribeToActivity } from './activityLog';
@@ -5,22 +6,19 @@ import { getPreviewState, type PreviewState, updatePreviewState } from './previe
 import { storeSampleProgress } from './sampleProgress';
 import { emitForeground, previewServices } from './standIns';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
-
 const SWITCH_LABELS = {
   failsWrites: 'Fail storage writes',
   failsReads: 'Fail storage reads',
   deniesNotifications: 'Deny notifications',
 };
 
-function changeDevice(changes: Partial<PreviewState>): void {
+function applyPreviewState(changes: Partial<PreviewState>): void {
   updatePreviewState(changes);
   emitForeground();
 }
 
 function advanceClock(durationMs: number): void {
-  changeDevice({ clockOffsetMs: getPreviewState().clockOffsetMs + durationMs });
+  applyPreviewState({ clockOffsetMs: getPreviewState().clockOffsetMs + durationMs });
 }
 
 async function loadSampleProgress(): Promise<void> {
@@ -28,7 +26,7 @@ async function loadSampleProgress(): Promise<void> {
   location.reload();
 }
 
-function eraseEverything(): void {
+function clearStorage(): void {
   localStorage.clear();
   location.reload();
 }
@@ -39,15 +37,15 @@ export function PreviewControls(): ReactElement {
     <>
       <h2>Preview controls</h2>
       <button onClick={loadSampleProgress}>Load sample progress</button>
-      <button onClick={() => advanceClock(DAY_MS)}>Advance one day</button>
-      <button onClick={() => advanceClock(10 * MINUTE_MS)}>Advance ten minutes</button>
-      <button onClick={eraseEverything}>Reinstall</button>
+      <button onClick={() => advanceClock(millisecondsInDay)}>Advance one day</button>
+      <button onClick={() => advanceClock(10 * millisecondsInMinute)}>Advance ten minutes</button>
+      <button onClick={clearStorage}>Reinstall</button>
       {Object.entries(SWITCH_LABELS).map(([name, label]) => (
         <label key={name}>
           <input
             type="checkbox"
             defaultChecked={getPreviewState()[name as keyof typeof SWITCH_LABELS]}
-            onChange={event => changeDevice({ [name]: event.target.checked })}
+            onChange={event => applyPreviewState({ [name]: event.target.checked })}
           />{' '}
           {label}
         </label>

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import pick from 'lodash/pick';
 import range from 'lodash/range';
 
@@ -28,9 +29,8 @@ import { getReviewQueue } from '../src/domain/study/reviewQueue';
 import { getStartOfDay } from '../src/domain/time/localDate';
 import { createSeededRandom } from '../test/random';
 
-const HOUR_MS = 3_600_000;
-const STUDY_START_MS = 7 * HOUR_MS;
-const MOCK_TIME_MS = 0.75 * HOUR_MS;
+const STUDY_START_MS = 7 * millisecondsInHour;
+const MOCK_TIME_MS = 0.75 * millisecondsInHour;
 const ANSWER_TIME_MS = 20_000;
 const TOPIC_ACCURACIES = [0.92, 0.78, 0.88, 0.62, 0.95, 0.8, 0.45];
 const { newPerDay, desiredRetention } = createSettings('', 'en');

@@ -1,6 +1,8 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export {
+  millisecondsInDay as DAY_MS,
+  millisecondsInHour as HOUR_MS,
+  millisecondsInMinute as MINUTE_MS,
+} from 'date-fns/constants';
 
 /** Changes the local time zone until the end of the test. Every test starts in Asia/Tokyo. */
 export function setTimeZone(timeZone: string) {

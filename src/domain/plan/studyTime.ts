@@ -1,18 +1,18 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import sortBy from 'lodash/sortBy';
 
 import type { Progress } from '../progress/progress';
 
-const MINUTE_MS = 60_000;
 const SAMPLE_SIZE = 50;
 const MIN_SAMPLE_SIZE = 5;
 const DEFAULT_ANSWER_MS = 30_000;
-const MAX_ANSWER_MS = 3 * MINUTE_MS;
+const MAX_ANSWER_MS = 3 * millisecondsInMinute;
 
 /** `elapsedMs` ends when a choice is tapped, so it leaves out the explanation and the rating. */
 const EXPLANATION_MS = 15_000;
 
 /** The median ignores a question that was left open. Mock logs hold only an average time. */
-function getTypicalAnswerMs({ recentLogs }: Pick<Progress, 'recentLogs'>): number {
+function estimateAnswerMs({ recentLogs }: Pick<Progress, 'recentLogs'>): number {
   const samples = recentLogs
     .filter(log => log.source !== 'mock')
     .slice(-SAMPLE_SIZE)
@@ -28,5 +28,6 @@ export function estimateMinutes(
   progress: Pick<Progress, 'recentLogs'>,
   questionCount: number,
 ): number {
-  return Math.ceil((questionCount * (getTypicalAnswerMs(progress) + EXPLANATION_MS)) / MINUTE_MS);
+  const questionMs = estimateAnswerMs(progress) + EXPLANATION_MS;
+  return Math.ceil((questionCount * questionMs) / millisecondsInMinute);
 }

@@ -1,9 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { getStartOfDay } from '../time/localDate';
 import { type Card, type CardState, getElapsedDays, getMemoryState } from './card';
 import { getIntervalDays, getNextMemoryState, type MemoryState, type Rating } from './fsrs';
 
 const MAX_INTERVAL_DAYS = 365;
-export const RELEARNING_DELAY_MS = 10 * 60_000;
+const RELEARNING_DELAY_MS = 10 * millisecondsInMinute;
 
 export interface RatingOutcome {
   card: Card;

@@ -1,12 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date in the phone's time zone, as `YYYY-MM-DD`. */
 export type LocalDate = string;
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 /**
  * A change of time zone can move the local date back by up to two days. A stored date that is
@@ -28,11 +26,12 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** Negative when `to` precedes `from`. `Date.parse` reads a date-only string as UTC. */
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 function getLocalDayIndex(timestamp: number): number {
-  return Math.floor((timestamp - new Date(timestamp).getTimezoneOffset() * MINUTE_MS) / DAY_MS);
+  const offsetMs = new Date(timestamp).getTimezoneOffset() * millisecondsInMinute;
+  return Math.floor((timestamp - offsetMs) / millisecondsInDay);
 }
 
 /** The difference of the local calendar dates of two timestamps. */
