@@ -9,8 +9,9 @@ export function useStartStudy(): (request: StudyRequest) => void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return request => {
-    dispatch(startSession(request));
     // There is one session, so a study screen that is already in the stack is reused.
     navigation.navigate('Study', undefined, { pop: true });
+    // Both changes render together. In this order, the covered screen no longer follows the store.
+    dispatch(startSession(request));
   };
 }
