@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Animated, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../../theme';
@@ -40,6 +47,7 @@ export function HorizontalScroller({ style, children }: HorizontalScrollerProps)
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const isOverflowing = viewportWidth > 0 && contentWidth > viewportWidth + OVERFLOW_TOLERANCE;
+  const content = useMemo(() => children(viewportWidth), [children, viewportWidth]);
 
   // `onLayout` alone arrives after the first paint, which would move the choices below the figure.
   useLayoutEffect(() => {
@@ -61,7 +69,7 @@ export function HorizontalScroller({ style, children }: HorizontalScrollerProps)
         onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
         onContentSizeChange={setContentWidth}
       >
-        {children(viewportWidth)}
+        {content}
       </Animated.ScrollView>
       {isOverflowing && (
         <ScrollBar

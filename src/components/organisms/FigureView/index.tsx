@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Figure } from '../../../domain/questions/figure';
@@ -10,8 +10,11 @@ import { ScatterChart } from './charts/ScatterChart';
 import { CodeBlock } from './CodeBlock';
 import { Table } from './Table';
 
-/** Draws the table, code or chart of a question at the width of its parent. */
-export function FigureView({ figure }: { figure: Figure }): ReactElement {
+/**
+ * Draws the table, code or chart of a question at the width of its parent. Memoized, so that an
+ * answer does not redraw it.
+ */
+export const FigureView = memo(({ figure }: { figure: Figure }): ReactElement => {
   switch (figure.type) {
     case 'table':
       return <Table figure={figure} />;
@@ -40,7 +43,7 @@ export function FigureView({ figure }: { figure: Figure }): ReactElement {
         </View>
       );
   }
-}
+});
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
