@@ -79,6 +79,7 @@ export function MockHistoryScreen({ navigation }: RootScreenProps<'MockHistory'>
       <TapGuard contentKey={entryToDelete?.id} style={styles.page}>
         <FlatList
           data={history}
+          initialNumToRender={5}
           windowSize={5}
           contentContainerStyle={[pageStyles.content, styles.list, { paddingBottom }]}
           ListHeaderComponent={history.length > 0 ? listHeader : null}
