@@ -3,7 +3,9 @@ import range from 'lodash/range';
 
 import { type DailyChallenge, getCurrentChallenge } from '../domain/dailyChallenge/dailyChallenge';
 import { getActiveStreakLength } from '../domain/dailyChallenge/streak';
+import { getDailyTotal } from '../domain/progress/dailyTotals';
 import { addLocalDays, type LocalDate } from '../domain/time/localDate';
+import { selectDailyTotals } from './progressSelectors';
 import type { RootState } from './rootReducer';
 import { selectProgress, selectToday } from './selectors';
 
@@ -24,13 +26,13 @@ export const selectBestStreak = (state: RootState): number => selectProgress(sta
 /** Ends on the current challenge's date, which a change of time zone can put ahead of today. */
 export const selectChallengeWeek = createSelector(
   [
-    (state: RootState) => selectProgress(state).dailyTotals,
+    selectDailyTotals,
     (state: RootState) => selectCurrentChallenge(state)?.date ?? selectToday(state),
   ],
   (dailyTotals, lastDate): ChallengeDay[] =>
     range(-6, 1).map(dayOffset => {
       const date = addLocalDays(lastDate, dayOffset);
-      const isCompleted = dailyTotals[date]?.challengeCompleted ?? false;
+      const isCompleted = getDailyTotal(dailyTotals, date).challengeCompleted;
       return { date, isCompleted, isToday: dayOffset === 0 };
     }),
 );

@@ -2,10 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 
 import { questionBank } from '../content';
-import { getTopicAccuracy } from '../domain/statistics/accuracy';
+import { getTopicAccuracy, isWeakBand } from '../domain/statistics/accuracy';
 import { getTopicDetail } from '../domain/statistics/topicDetail';
 import type { RootState } from './rootReducer';
-import { selectNow, selectProgress, selectWeakTopics } from './selectors';
+import { selectNow, selectProgress } from './selectors';
 
 /** One entry per topic, in catalog order. */
 export const selectTopicAccuracies = createSelector(
@@ -14,13 +14,11 @@ export const selectTopicAccuracies = createSelector(
 );
 
 /** Lowest accuracy first. */
-export const selectWeakAccuracies = createSelector(
-  [selectTopicAccuracies, selectWeakTopics],
-  (accuracies, weakTopics) =>
-    sortBy(
-      accuracies.filter(({ topic }) => weakTopics.includes(topic)),
-      'percent',
-    ),
+export const selectWeakAccuracies = createSelector([selectTopicAccuracies], accuracies =>
+  sortBy(
+    accuracies.filter(({ band }) => isWeakBand(band)),
+    'percent',
+  ),
 );
 
 export const selectGreyTopicCount = (state: RootState): number =>

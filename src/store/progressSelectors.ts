@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { questionBank } from '../content';
-import type { Progress } from '../domain/progress/progress';
+import type { DailyTotals } from '../domain/progress/dailyTotals';
 import { getNextReviewDay, getReviewForecast } from '../domain/statistics/reviewForecast';
 import { countStages } from '../domain/statistics/stages';
 import { getStudyTotals } from '../domain/statistics/studyTotals';
 import type { RootState } from './rootReducer';
 import { selectNow, selectProgress } from './selectors';
 
-export const selectDailyTotals = (state: RootState): Progress['dailyTotals'] =>
+export const selectDailyTotals = (state: RootState): DailyTotals =>
   selectProgress(state).dailyTotals;
 
 export const selectStudyTotals = createSelector([selectDailyTotals], dailyTotals =>

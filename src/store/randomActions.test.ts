@@ -7,10 +7,10 @@ import uniqBy from 'lodash/uniqBy';
 
 import { createLargeHistory } from '../../dev/largeHistory';
 import { NOW } from '../../test/builders';
+import { countLogs } from '../../test/logCount';
 import { launchDevice } from '../../test/TestDevice';
 import { DAY_MS, HOUR_MS, setTimeZone } from '../../test/time';
 import { questionBank } from '../content';
-import { countLogs } from '../domain/progress/archive';
 import { getCurrentItem } from '../domain/study/session';
 import { toLocalDate } from '../domain/time/localDate';
 import { resetProgress, saveChanges } from './dataThunks';

@@ -4,7 +4,6 @@ import { questionBank } from '../content';
 import type { RunningMock } from '../domain/mockExam/mockAttempt';
 import { getCard, type Progress } from '../domain/progress/progress';
 import type { Settings } from '../domain/settings/settings';
-import { getWeakTopics } from '../domain/statistics/accuracy';
 import { getReviewQueue } from '../domain/study/reviewQueue';
 import type { StudySession } from '../domain/study/session';
 import type { LocalDate } from '../domain/time/localDate';
@@ -34,9 +33,4 @@ export const selectIsBookmarked = (state: RootState, questionId: string): boolea
 export const selectReviewQueue = createSelector(
   [selectProgress, selectSettings, selectNow],
   (progress, settings, now) => getReviewQueue(progress, questionBank, settings.newPerDay, now),
-);
-
-export const selectWeakTopics = createSelector(
-  [(state: RootState) => selectProgress(state).topicResults],
-  topicResults => getWeakTopics({ topicResults }, questionBank),
 );

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { EMPTY_DAILY_TOTAL } from '../progress/appendLog';
+import { getDailyTotal } from '../progress/dailyTotals';
 import { getCard, type Progress } from '../progress/progress';
 import type { QuestionBank } from '../questions/questionBank';
 import { type RandomSource, shuffleByWeight } from '../random';
@@ -72,7 +72,7 @@ export function recordChallengeAnswer(progress: Progress, questionId: string): P
   if (!completed) {
     return { ...progress, dailyChallenge };
   }
-  const total = progress.dailyTotals[challenge.date] ?? EMPTY_DAILY_TOTAL;
+  const total = getDailyTotal(progress.dailyTotals, challenge.date);
   return {
     ...progress,
     dailyChallenge,

@@ -38,11 +38,14 @@ export interface SubmittedMock {
   items: ScoredMockItem[];
 }
 
-export interface MockSummary {
-  id: string;
-  submittedAt: number;
+export interface ResultCounts {
   correctCount: number;
   questionCount: number;
+}
+
+export interface MockSummary extends ResultCounts {
+  id: string;
+  submittedAt: number;
 }
 
 export interface MockItemCounts {
@@ -57,7 +60,10 @@ export function countMockItems(items: MockItem[]): MockItemCounts {
   return { answeredCount: items.length - blankCount, blankCount, flaggedCount };
 }
 
+export function countResults(items: ScoredMockItem[]): ResultCounts {
+  return { correctCount: items.filter(item => item.correct).length, questionCount: items.length };
+}
+
 export function summarizeMock({ id, submittedAt, items }: SubmittedMock): MockSummary {
-  const correctCount = items.filter(item => item.correct).length;
-  return { id, submittedAt, correctCount, questionCount: items.length };
+  return { id, submittedAt, ...countResults(items) };
 }

@@ -4,8 +4,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Area, Topic } from '../questions/question';
 import type { QuestionBank } from '../questions/questionBank';
-import { countCorrect } from '../statistics/accuracy';
-import type { ScoredMockItem, SubmittedMock } from './mockAttempt';
+import { countResults, type ScoredMockItem, type SubmittedMock } from './mockAttempt';
 import { getMockScore, type MockScore } from './mockScore';
 
 const MAX_REVIEW_TOPIC_COUNT = 6;
@@ -40,10 +39,7 @@ export interface MockResult {
 }
 
 function scoreItems(items: ScoredMockItem[]): MockScore {
-  return getMockScore({
-    correctCount: countCorrect(items.map(item => item.correct)),
-    questionCount: items.length,
-  });
+  return getMockScore(countResults(items));
 }
 
 function getAreaScores(items: ScoredMockItem[], areas: Area[]): AreaScore[] {

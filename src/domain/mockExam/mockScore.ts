@@ -1,8 +1,6 @@
-import { type MockSummary, PASS_LINE_PERCENT } from './mockAttempt';
+import { PASS_LINE_PERCENT, type ResultCounts } from './mockAttempt';
 
-export interface MockScore {
-  correctCount: number;
-  questionCount: number;
+export interface MockScore extends ResultCounts {
   /** Rounded down, so that a failing score never reads as the pass line. */
   percent: number;
   isPassed: boolean;
@@ -12,10 +10,7 @@ export interface MockScore {
   questionGap: number;
 }
 
-export function getMockScore({
-  correctCount,
-  questionCount,
-}: Pick<MockSummary, 'correctCount' | 'questionCount'>): MockScore {
+export function getMockScore({ correctCount, questionCount }: ResultCounts): MockScore {
   const percent = Math.floor((100 * correctCount) / questionCount);
   const questionGap = correctCount - Math.ceil((PASS_LINE_PERCENT * questionCount) / 100);
   return {

@@ -1,7 +1,7 @@
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 
-import { getActiveCards, getCard, type Progress } from '../progress/progress';
+import { getCard, getSeenCards, type Progress } from '../progress/progress';
 import type { QuestionBank } from '../questions/questionBank';
 import { type Card, isAnsweredCorrectlyToday } from '../scheduling/card';
 import type { Preferences } from '../settings/settings';
@@ -14,14 +14,13 @@ import { getWorkload, type Workload } from './workload';
 export type PlanPreferences = Pick<Preferences, 'newPerDay' | 'dailyGoal' | 'examDate'>;
 
 /** A second correct answer on one day leaves a card unchanged, so a completed card gains nothing. */
-function splitSeenCards(
+function partitionSeenCards(
   progress: Progress,
   bank: QuestionBank,
   now: number,
 ): { completedCards: Card[]; pendingCards: Card[] } {
-  const [completedCards, pendingCards] = partition(
-    getActiveCards(progress, bank).filter(card => card.state !== 'new'),
-    card => isAnsweredCorrectlyToday(card, now),
+  const [completedCards, pendingCards] = partition(getSeenCards(progress, bank), card =>
+    isAnsweredCorrectlyToday(card, now),
   );
   return { completedCards, pendingCards };
 }
@@ -34,7 +33,7 @@ export function countPlannedPractice(
   workload: Workload,
   now: number,
 ): number {
-  const { pendingCards } = splitSeenCards(progress, bank, now);
+  const { pendingCards } = partitionSeenCards(progress, bank, now);
   const candidateCount = pendingCards.length + getUnseenRange(settings, workload).max;
   return Math.min(candidateCount, countRemainingGoal(settings, workload));
 }
@@ -63,7 +62,7 @@ export function getExamPracticeIds(
     return [];
   }
   const unseenCards = getUnseenIds(progress, bank).map(id => getCard(progress, id));
-  const { completedCards, pendingCards } = splitSeenCards(progress, bank, now);
+  const { completedCards, pendingCards } = partitionSeenCards(progress, bank, now);
   const rankedCards = sortByExamGain([...unseenCards, ...pendingCards], bank, now, {
     daysUntilExam,
     dailyGoal,

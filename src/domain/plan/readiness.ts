@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 
-import { getActiveCards, getCard, type Progress } from '../progress/progress';
+import { getCard, getSeenCards, type Progress } from '../progress/progress';
 import type { Area, Question, Topic } from '../questions/question';
 import type { QuestionBank } from '../questions/questionBank';
 import { getElapsedDays, getMemoryState } from '../scheduling/card';
@@ -49,7 +49,7 @@ export function getReadiness(
     topicLosses.filter(({ lostScore }) => lostScore > 0),
     'lostScore',
   );
-  const seenCount = getActiveCards(progress, bank).filter(card => card.state !== 'new').length;
+  const seenCount = getSeenCards(progress, bank).length;
   return {
     percent: toPercent(1 - sumBy(topicLosses, 'lostScore'), 1),
     seenCount,

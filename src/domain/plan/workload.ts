@@ -1,8 +1,9 @@
 import countBy from 'lodash/countBy';
 
-import { getActiveCards, getCard, type Progress } from '../progress/progress';
+import { getDailyTotal } from '../progress/dailyTotals';
+import { getCard, type Progress } from '../progress/progress';
 import type { QuestionBank } from '../questions/questionBank';
-import { getNewCardUsage } from '../study/newCards';
+import { getNewCardUsage, getUnseenIds } from '../study/newCards';
 import { getStartOfDay, toLocalDate } from '../time/localDate';
 
 /** What is left before the exam, and what the learner has done today in any kind of session. */
@@ -36,8 +37,8 @@ export function getWorkload(
   const today = toLocalDate(now);
   return {
     daysUntilExam,
-    unseenCount: getActiveCards(progress, bank).filter(card => card.state === 'new').length,
-    answeredTodayCount: progress.dailyTotals[today]?.answerCount ?? 0,
+    unseenCount: getUnseenIds(progress, bank).length,
+    answeredTodayCount: getDailyTotal(progress.dailyTotals, today).answerCount,
     // `recentLogs` can lack the start of a long day, and `newCardUsage` counts only reviews.
     introducedTodayCount: Math.max(
       countIntroducedCards(progress, now),

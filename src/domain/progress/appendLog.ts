@@ -1,16 +1,11 @@
 import type { QuestionBank } from '../questions/questionBank';
 import { toLocalDate } from '../time/localDate';
-import type { DailyTotal, Progress, ResultHistory } from './progress';
+import { getDailyTotal } from './dailyTotals';
+import type { Progress, ResultHistory } from './progress';
 import type { ReviewLog } from './reviewLog';
 
 export const TOPIC_RESULT_WINDOW = 20;
-export const QUESTION_RESULT_WINDOW = 5;
-
-export const EMPTY_DAILY_TOTAL: DailyTotal = {
-  answerCount: 0,
-  correctCount: 0,
-  challengeCompleted: false,
-};
+const QUESTION_RESULT_WINDOW = 5;
 
 function appendResult(
   histories: Record<string, ResultHistory>,
@@ -33,7 +28,7 @@ export function appendLog(progress: Progress, bank: QuestionBank, log: ReviewLog
   const { questionId, correct } = log;
   const { topicId } = bank.getQuestion(questionId);
   const date = toLocalDate(log.answeredAt);
-  const total = progress.dailyTotals[date] ?? EMPTY_DAILY_TOTAL;
+  const total = getDailyTotal(progress.dailyTotals, date);
   return {
     ...progress,
     recentLogs: [...progress.recentLogs, log],

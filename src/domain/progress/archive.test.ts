@@ -1,7 +1,8 @@
 import range from 'lodash/range';
 
 import { buildProgress } from '../../../test/builders';
-import { closeLogChunks, countLogs, EMPTY_ARCHIVE } from './archive';
+import { countLogs } from '../../../test/logCount';
+import { closeLogChunks, EMPTY_ARCHIVE } from './archive';
 
 /** Numbers stand in for the logs. Three chunks are already closed. */
 function closeChunks(recentLogCount) {

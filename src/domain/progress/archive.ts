@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import type { SubmittedMock } from '../mockExam/mockAttempt';
+import { MOCK_QUESTION_COUNT, type SubmittedMock } from '../mockExam/mockAttempt';
 import type { Progress } from './progress';
 import type { ReviewLog } from './reviewLog';
 
@@ -10,7 +10,7 @@ export const LOG_CHUNK_SIZE = 200;
  * The newest logs stay out of chunks because a rating can still change one of them: the last two
  * study answers, followed by at most one auto-submitted mock exam.
  */
-const MUTABLE_LOG_COUNT = 52;
+const MUTABLE_LOG_COUNT = 2 + MOCK_QUESTION_COUNT;
 
 export interface LogChunk {
   index: number;
@@ -50,8 +50,4 @@ export function closeLogChunks({ progress, archive }: ArchivedProgress): Archive
     },
     archive: { ...archive, logChunks: [...archive.logChunks, ...closedChunks] },
   };
-}
-
-export function countLogs(progress: Progress): number {
-  return progress.logChunkCount * LOG_CHUNK_SIZE + progress.recentLogs.length;
 }

@@ -4,6 +4,7 @@ import type { MockSummary, RunningMock } from '../mockExam/mockAttempt';
 import type { QuestionBank } from '../questions/questionBank';
 import { type Card, createCard } from '../scheduling/card';
 import type { LocalDate } from '../time/localDate';
+import type { DailyTotals } from './dailyTotals';
 import type { ReviewLog } from './reviewLog';
 
 export interface ResultHistory {
@@ -12,22 +13,16 @@ export interface ResultHistory {
   recentResults: boolean[];
 }
 
-export interface DailyTotal {
-  answerCount: number;
-  correctCount: number;
-  challengeCompleted: boolean;
-}
-
 export interface NewCardUsage {
   date: LocalDate;
   count: number;
 }
 
 /** Running totals of the review log, kept so that no screen has to read the whole log. */
-export interface LogSummaries {
+interface LogSummaries {
   topicResults: Record<string, ResultHistory>;
   questionResults: Record<string, ResultHistory>;
-  dailyTotals: Record<LocalDate, DailyTotal>;
+  dailyTotals: DailyTotals;
 }
 
 export interface Progress extends LogSummaries {
@@ -77,6 +72,11 @@ export function getCard({ cards }: Pick<Progress, 'cards'>, questionId: string):
 /** The cards of the questions in `bank`, in bank order. */
 export function getActiveCards(progress: Pick<Progress, 'cards'>, bank: QuestionBank): Card[] {
   return bank.questions.map(question => getCard(progress, question.id));
+}
+
+/** The active cards that have been answered at least once. */
+export function getSeenCards(progress: Pick<Progress, 'cards'>, bank: QuestionBank): Card[] {
+  return getActiveCards(progress, bank).filter(card => card.state !== 'new');
 }
 
 export function replaceCard(progress: Progress, card: Card): Progress {

@@ -1,5 +1,5 @@
 import type { QuestionBank } from '../questions/questionBank';
-import { countLogs } from './archive';
+import { getStudyTotals } from '../statistics/studyTotals';
 import type { Progress } from './progress';
 
 /** The figures by which a learner can tell two sets of progress apart. */
@@ -13,7 +13,7 @@ export interface ProgressTotals {
 /** `progress` can predate `bank`, so a question of `bank` may have no card. */
 export function getProgressTotals(progress: Progress, bank: QuestionBank): ProgressTotals {
   return {
-    answerCount: countLogs(progress),
+    answerCount: getStudyTotals(progress)?.answerCount ?? 0,
     mockCount: progress.mockSummaries.length,
     bookmarkCount: bank.questions.filter(({ id }) => progress.cards[id]?.bookmarked).length,
     bestStreak: progress.streak.best,

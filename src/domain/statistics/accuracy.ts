@@ -54,13 +54,14 @@ export function getTopicAccuracy(
   return { topic, attemptCount, percent, band };
 }
 
-/** The red and orange topics, in catalog order. */
+export function isWeakBand(band: AccuracyBand): boolean {
+  return band === 'red' || band === 'orange';
+}
+
+/** In catalog order. */
 export function getWeakTopics(
   progress: Pick<Progress, 'topicResults'>,
   bank: QuestionBank,
 ): Topic[] {
-  return bank.topics.filter(topic => {
-    const { band } = getTopicAccuracy(progress, topic);
-    return band === 'red' || band === 'orange';
-  });
+  return bank.topics.filter(topic => isWeakBand(getTopicAccuracy(progress, topic).band));
 }

@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 
-import { getActiveCards, type Progress } from '../progress/progress';
+import { getSeenCards, type Progress } from '../progress/progress';
 import type { QuestionBank } from '../questions/questionBank';
 import { type Card, isAnsweredCorrectlyToday, isDue } from '../scheduling/card';
 import { addLocalDays, countCalendarDays, type LocalDate, toLocalDate } from '../time/localDate';
@@ -27,9 +27,7 @@ function getDueDayOffsets(
   bank: QuestionBank,
   now: number,
 ): number[] {
-  return getActiveCards(progress, bank)
-    .filter(card => card.state !== 'new')
-    .map(card => getDueDayOffset(card, now));
+  return getSeenCards(progress, bank).map(card => getDueDayOffset(card, now));
 }
 
 function createForecastDay(dueDayOffsets: number[], dayOffset: number, now: number): ForecastDay {

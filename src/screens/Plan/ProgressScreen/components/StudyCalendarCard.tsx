@@ -9,8 +9,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { IconBadge } from '../../../../components/atoms/IconBadge';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
-import { EMPTY_DAILY_TOTAL } from '../../../../domain/progress/appendLog';
-import type { DailyTotal } from '../../../../domain/progress/progress';
+import { type DailyTotal, getDailyTotal } from '../../../../domain/progress/dailyTotals';
 import { toPercent } from '../../../../domain/statistics/accuracy';
 import { getStartOfDate, type LocalDate } from '../../../../domain/time/localDate';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
@@ -92,9 +91,7 @@ export function StudyCalendarCard({ firstDate }: { firstDate: LocalDate }): Reac
         <AppText variant="note" weight="bold">
           {formatDate(getStartOfDate(selectedDate), 'weekdayAndDate')}
         </AppText>
-        <AppText variant="note">
-          {formatTotal(dailyTotals[selectedDate] ?? EMPTY_DAILY_TOTAL, t)}
-        </AppText>
+        <AppText variant="note">{formatTotal(getDailyTotal(dailyTotals, selectedDate), t)}</AppText>
       </View>
     </Card>
   );
