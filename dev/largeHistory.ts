@@ -13,21 +13,16 @@ import {
   closeLogChunks,
   EMPTY_ARCHIVE,
 } from '../src/domain/progress/archive';
-import { createProgress, getCard, type Progress } from '../src/domain/progress/progress';
+import { createProgress, type Progress } from '../src/domain/progress/progress';
 import { CHOICE_COUNT, type Question } from '../src/domain/questions/question';
 import { type RandomSource, shuffleItems } from '../src/domain/random';
 import type { CorrectRating } from '../src/domain/scheduling/fsrs';
 import { createSettings } from '../src/domain/settings/settings';
-import {
-  createAnswer,
-  isRatable,
-  rateAnswer,
-  recordAnswer,
-  type StudySource,
-} from '../src/domain/study/answer';
+import type { StudySource } from '../src/domain/study/answer';
 import { getReviewQueue } from '../src/domain/study/reviewQueue';
 import { getStartOfDay } from '../src/domain/time/localDate';
 import { createSeededRandom } from '../test/random';
+import { simulateAnswer } from '../test/simulateAnswer';
 
 const STUDY_START_MS = 7 * millisecondsInHour;
 const MOCK_TIME_MS = 0.75 * millisecondsInHour;
@@ -45,8 +40,8 @@ export interface HistoryOptions {
   seed?: number;
 }
 
-/** Studies through the app's own rules, with an accuracy that depends on the topic. */
-class SimulatedLearner {
+/** Calls the domain rules directly, because the store would save after each of 100,000 answers. */
+class HistoryGenerator {
   archive: Archive = EMPTY_ARCHIVE;
   private idCount = 0;
   private now = 0;
@@ -57,9 +52,9 @@ class SimulatedLearner {
   ) {}
 
   /** Takes the mock exams, then answers the challenge, the review queue and drills in that order. */
-  studyDay(startTime: number, answerCount: number, mockCount: number): void {
+  simulateDay(startTime: number, answerCount: number, mockCount: number): void {
     this.now = startTime;
-    range(mockCount).forEach(() => this.takeMock());
+    range(mockCount).forEach(() => this.completeMock());
 
     const dailyChallenge = createDailyChallenge(this.progress, questionBank, this.now, this.random);
     this.progress = { ...this.progress, dailyChallenge };
@@ -75,7 +70,12 @@ class SimulatedLearner {
     while (remainingCount > 0) {
       answerQuestions(shuffleItems(Object.keys(this.progress.cards), this.random), 'drill');
     }
-    ({ progress: this.progress, archive: this.archive } = closeLogChunks(this));
+    const { progress, archive } = closeLogChunks({
+      progress: this.progress,
+      archive: this.archive,
+    });
+    this.progress = progress;
+    this.archive = archive;
   }
 
   /** As long as a real UUID, so that stored sizes are realistic. */
@@ -101,22 +101,20 @@ class SimulatedLearner {
 
   private answerQuestion(questionId: string, source: StudySource): void {
     this.now += ANSWER_TIME_MS;
-    const question = questionBank.getQuestion(questionId);
-    const answer = createAnswer(question, getCard(this.progress, questionId), {
+    const answer = {
+      questionId,
       logId: this.createId(),
       source,
-      chosenIndex: this.chooseIndex(question),
+      chosenIndex: this.chooseIndex(questionBank.getQuestion(questionId)),
       answeredAt: this.now,
       elapsedMs: ANSWER_TIME_MS,
       desiredRetention,
-    });
-    const ratedAnswer = isRatable(answer) ? rateAnswer(answer, this.chooseRating()) : answer;
-    this.updateProgress([questionId], progress =>
-      recordAnswer(progress, questionBank, ratedAnswer),
-    );
+      chooseRating: () => this.chooseRating(),
+    };
+    this.updateProgress([questionId], progress => simulateAnswer(progress, questionBank, answer));
   }
 
-  /** The app's rules copy each record that they change, so they get only these questions' entries. */
+  /** `update` copies each record that it changes, so it gets only the entries of `questionIds`. */
   private updateProgress(questionIds: string[], update: (progress: Progress) => Progress): void {
     const { cards, questionResults } = this.progress;
     const updated = update({
@@ -131,7 +129,7 @@ class SimulatedLearner {
     };
   }
 
-  private takeMock(): void {
+  private completeMock(): void {
     const mock = createMock(this.createId(), questionBank, this.now, this.random);
     const items = mock.items.map(item => ({
       ...item,
@@ -161,7 +159,7 @@ export function createLargeHistory(options: HistoryOptions): ArchivedProgress {
       `logCount ${logCount} is too low for mockCount ${mockCount} and studyDayCount ${studyDayCount}`,
     );
   }
-  const learner = new SimulatedLearner(
+  const generator = new HistoryGenerator(
     createProgress(questionBank, getStartOfDay(now, -studyDayCount)),
     createSeededRandom(seed),
   );
@@ -171,10 +169,10 @@ export function createLargeHistory(options: HistoryOptions): ArchivedProgress {
       Math.floor((total * (dayIndex + 1)) / studyDayCount) -
       Math.floor((total * dayIndex) / studyDayCount);
     const startTime = getStartOfDay(now, dayIndex - studyDayCount) + STUDY_START_MS;
-    learner.studyDay(startTime, getDayShare(answerCount), getDayShare(mockCount));
+    generator.simulateDay(startTime, getDayShare(answerCount), getDayShare(mockCount));
     // Every answer copies `dailyTotals`, so finished days are collected outside the progress.
-    Object.assign(dailyTotals, learner.progress.dailyTotals);
-    learner.progress = { ...learner.progress, dailyTotals: {} };
+    Object.assign(dailyTotals, generator.progress.dailyTotals);
+    generator.progress = { ...generator.progress, dailyTotals: {} };
   }
-  return { progress: { ...learner.progress, dailyTotals }, archive: learner.archive };
+  return { progress: { ...generator.progress, dailyTotals }, archive: generator.archive };
 }

@@ -16,6 +16,7 @@ import {
   submitAnswer,
 } from '../src/store/studyThunks';
 import { createSeededRandom } from '../test/random';
+import { getChoiceIndex } from '../test/simulateAnswer';
 
 const STUDY_DAY_COUNT = 14;
 const REVIEW_DAY_COUNT = 9;
@@ -26,7 +27,7 @@ const BOOKMARKED_IDS = ['sql-03', 'probability-03', 'model-evaluation-01', 'secu
 const STUDY_ANSWER_MS = 25_000;
 const MOCK_ANSWER_MS = 55_000;
 
-/** A learner who uses the app through its own store, on a simulated clock. */
+/** Runs whole sessions through the app's store, on a simulated clock, as the screens would. */
 class SampleLearner {
   now = 0;
   readonly store: AppStore;
@@ -65,10 +66,10 @@ class SampleLearner {
   }
 
   private chooseAnswer(questionId: string): number {
-    const { topicId, correctIndex, choices } = questionBank.getQuestion(questionId);
+    const question = questionBank.getQuestion(questionId);
     const isSeen = questionId in selectProgress(this.store.getState()).questionResults;
-    const accuracy = (isSeen ? 0.9 : 0.55) - (WEAK_TOPIC_IDS.includes(topicId) ? 0.35 : 0);
-    return this.random() < accuracy ? correctIndex : (correctIndex + 1) % choices.length;
+    const accuracy = (isSeen ? 0.9 : 0.55) - (WEAK_TOPIC_IDS.includes(question.topicId) ? 0.35 : 0);
+    return getChoiceIndex(question, this.random() < accuracy);
   }
 }
 

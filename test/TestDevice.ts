@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 
 import { questionBank } from '../src/content';
 import { EMPTY_ARCHIVE } from '../src/domain/progress/archive';
+import { isRatable } from '../src/domain/study/answer';
 import { getCurrentAnswer, getCurrentItem } from '../src/domain/study/session';
 import { readBackup } from '../src/persistence/backup';
 import { Repository } from '../src/persistence/repository';
@@ -19,6 +20,7 @@ import { buildSettings, NOW } from './builders';
 import { createFakeServices } from './fakes/createFakeServices';
 import { buildPickedFile } from './fakes/FakeFiles';
 import { FakeStorage } from './fakes/FakeStorage';
+import { getChoiceIndex } from './simulateAnswer';
 import { parseLocalTime } from './time';
 
 /** The fakes settle in microtasks, so all queued storage work is over by the next macrotask. */
@@ -77,16 +79,16 @@ export class TestDevice {
   /** Taps a choice of the current question. */
   chooseAnswer(correct = true) {
     const { questionId } = getCurrentItem(this.state.session);
-    const { correctIndex } = questionBank.getQuestion(questionId);
-    return this.dispatch(submitAnswer(correct ? correctIndex : (correctIndex + 1) % 4));
+    const chosenIndex = getChoiceIndex(questionBank.getQuestion(questionId), correct);
+    return this.dispatch(submitAnswer(chosenIndex));
   }
 
   /** Answers `count` questions correctly, or all that remain, and rates them Good. */
   async answerQuestions(count = Infinity) {
     for (let index = 0; index < count && getCurrentItem(this.state.session); index += 1) {
       await this.chooseAnswer();
-      const isRated = getCurrentAnswer(this.state.session).log.rating !== 'none';
-      await this.dispatch(isRated ? rateCurrentAnswer('good') : advanceSession());
+      const answer = getCurrentAnswer(this.state.session);
+      await this.dispatch(isRatable(answer) ? rateCurrentAnswer('good') : advanceSession());
     }
   }
 

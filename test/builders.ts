@@ -1,8 +1,8 @@
 import { questionBank } from '../src/content';
-import { createProgress, getCard, replaceCard } from '../src/domain/progress/progress';
+import { createProgress, replaceCard } from '../src/domain/progress/progress';
 import { createCard } from '../src/domain/scheduling/card';
 import { createSettings } from '../src/domain/settings/settings';
-import { createAnswer, rateAnswer, recordAnswer, recordRating } from '../src/domain/study/answer';
+import { simulateAnswer } from './simulateAnswer';
 import { DAY_MS } from './time';
 
 /** Sunday, 2027-01-10 09:00 in Asia/Tokyo. */
@@ -36,20 +36,25 @@ export function buildProgress({ cards = [], ...overrides } = {}) {
 export function addAnswer(
   progress,
   questionId,
-  { correct = true, rating = undefined, source = 'drill', answeredAt = NOW } = {},
+  { correct = true, rating = 'hard', source = 'drill', answeredAt = NOW } = {},
 ) {
   const question = questionBank.getQuestion(questionId);
   logCount += 1;
-  const answer = createAnswer(question, getCard(progress, questionId), {
+  return simulateAnswer(progress, questionBank, {
+    questionId,
     logId: `built-log-${logCount}`,
     source,
     chosenIndex: correct ? question.correctIndex : null,
     answeredAt,
     elapsedMs: 20_000,
     desiredRetention: 0.9,
+    chooseRating: () => rating,
   });
-  const answered = recordAnswer(progress, questionBank, answer);
-  return rating === undefined ? answered : recordRating(answered, rateAnswer(answer, rating));
+}
+
+/** `correctCount` correct results followed by `wrongCount` wrong ones. */
+export function buildResults(correctCount: number, wrongCount: number) {
+  return [...Array(correctCount).fill(true), ...Array(wrongCount).fill(false)];
 }
 
 /** Records one answer per entry of `results`, cycling through the questions of the topic. */

@@ -4,6 +4,7 @@ import { summarizeMock } from '../src/domain/mockExam/mockAttempt';
 import { createMockSubmission } from '../src/domain/mockExam/submitMock';
 import { buildProgress, NOW } from './builders';
 import { createSeededRandom } from './random';
+import { getChoiceIndex } from './simulateAnswer';
 import { MINUTE_MS } from './time';
 
 /** The first `correctCount` answers are correct, the next `wrongCount` wrong, and the rest blank. */
@@ -16,8 +17,8 @@ export function buildRunningMock({
 } = {}) {
   const mock = createMock(id, questionBank, startedAt, createSeededRandom());
   const items = mock.items.map((item, index) => {
-    const { correctIndex } = questionBank.getQuestion(item.questionId);
-    const chosenIndex = index < correctCount ? correctIndex : (correctIndex + 1) % 4;
+    const question = questionBank.getQuestion(item.questionId);
+    const chosenIndex = getChoiceIndex(question, index < correctCount);
     return index < correctCount + wrongCount ? { ...item, chosenIndex } : item;
   });
   return { ...mock, items, ...overrides };

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { questionBank } from '../src/content';
 import { pressButton, pressElement } from './renderApp';
+import { getChoiceIndex } from './simulateAnswer';
 
 /** The question whose English stem is on screen. */
 export function getShownQuestion() {
@@ -31,7 +32,7 @@ export function chooseCorrectAnswer() {
 }
 
 export function chooseWrongAnswer() {
-  return pressElement(getChoiceRow((getShownQuestion().correctIndex + 1) % 4));
+  return pressElement(getChoiceRow(getChoiceIndex(getShownQuestion(), false)));
 }
 
 /** Answers the study question on screen, moves on with Good or Next, and returns the question. */

@@ -1,8 +1,13 @@
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 
-import { addAnswer, addTopicAnswers, buildProgress, NOW } from '../../../test/builders';
-import { buildResults } from '../../../test/results';
+import {
+  addAnswer,
+  addTopicAnswers,
+  buildProgress,
+  buildResults,
+  NOW,
+} from '../../../test/builders';
 import { createSeededRandom } from '../../../test/random';
 import { DAY_MS } from '../../../test/time';
 import { questionBank } from '../../content';

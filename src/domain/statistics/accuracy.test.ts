@@ -1,5 +1,4 @@
-import { addTopicAnswers, buildProgress } from '../../../test/builders';
-import { buildResults } from '../../../test/results';
+import { addTopicAnswers, buildProgress, buildResults } from '../../../test/builders';
 import { questionBank } from '../../content';
 import { getPercentBand, getTopicAccuracy, getWeakTopics } from './accuracy';
 

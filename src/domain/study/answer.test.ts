@@ -4,32 +4,39 @@ import { addAnswer, buildProgress, NOW } from '../../../test/builders';
 import { MINUTE_MS, parseLocalTime } from '../../../test/time';
 import { questionBank } from '../../content';
 import { createCard } from '../scheduling/card';
-import { createAnswer } from './answer';
+import { createAnswer, rateAnswer, recordAnswer, recordRating } from './answer';
+
+/** An answer to an unseen question whose correctIndex is 2. */
+function buildAnswer(input) {
+  const question = { ...questionBank.getQuestion('sql-01'), correctIndex: 2 };
+  const defaults = {
+    logId: 'log',
+    source: 'review',
+    answeredAt: NOW,
+    elapsedMs: 0,
+    desiredRetention: 0.9,
+  };
+  return createAnswer(question, createCard('sql-01', NOW), { ...defaults, ...input });
+}
 
 describe('createAnswer', () => {
-  const question = { ...questionBank.getQuestion('sql-01'), correctIndex: 2 };
-
-  function createLog(input) {
-    const defaults = { logId: 'log', source: 'review', answeredAt: NOW, elapsedMs: 0 };
-    return createAnswer(question, createCard('sql-01', NOW), { ...defaults, ...input }).log;
-  }
-
   it.each([
     [2, true, 'hard'],
     [0, false, 'again'],
     [null, false, 'again'],
   ])('logs chosenIndex %s with correct %s and rating %s', (chosenIndex, correct, rating) => {
-    expect(createLog({ chosenIndex })).toMatchObject({ chosenIndex, correct, rating });
+    expect(buildAnswer({ chosenIndex }).log).toMatchObject({ chosenIndex, correct, rating });
   });
 
   it('logs no negative time when the clock is set back during a question', () => {
-    expect(createLog({ chosenIndex: 2, elapsedMs: -5000 }).elapsedMs).toBe(0);
+    expect(buildAnswer({ chosenIndex: 2, elapsedMs: -5000 }).log.elapsedMs).toBe(0);
   });
 });
 
 describe('recordAnswer', () => {
   it('schedules an unrated correct answer as Hard', () => {
-    expect(addAnswer(buildProgress(), 'sql-01').cards['sql-01']).toMatchObject({
+    const progress = recordAnswer(buildProgress(), questionBank, buildAnswer({ chosenIndex: 2 }));
+    expect(progress.cards['sql-01']).toMatchObject({
       stability: 1.18385,
       due: parseLocalTime('2027-01-11 00:00'),
     });
@@ -73,7 +80,9 @@ describe('recordAnswer', () => {
 
 describe('recordRating', () => {
   it('replaces the initial Hard, starting from the card as it was before the answer', () => {
-    const progress = addAnswer(buildProgress(), 'sql-01', { rating: 'good' });
+    const answer = buildAnswer({ chosenIndex: 2 });
+    const answered = recordAnswer(buildProgress(), questionBank, answer);
+    const progress = recordRating(answered, rateAnswer(answer, 'good'));
     expect(progress.cards['sql-01']).toMatchObject({
       state: 'learning',
       stability: 3.173,

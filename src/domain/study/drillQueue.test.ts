@@ -1,5 +1,4 @@
-import { addAnswer, addTopicAnswers, buildProgress } from '../../../test/builders';
-import { buildResults } from '../../../test/results';
+import { addAnswer, addTopicAnswers, buildProgress, buildResults } from '../../../test/builders';
 import { questionBank } from '../../content';
 import { getTopicDrillIds, getWeakDrillIds } from './drillQueue';
 
