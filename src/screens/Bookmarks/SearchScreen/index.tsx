@@ -16,7 +16,7 @@ import { NO_FILTERS } from '../../../domain/search/questionFilters';
 import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { useStartStudy } from '../../../hooks/useStartStudy';
-import { selectSearchResults } from '../../../store/bookmarkSelectors';
+import { selectSearchResults } from '../../../store/searchSelectors';
 import { FilterChips } from './components/FilterChips';
 import { NoResults } from './components/NoResults';
 import { ResultRow } from './components/ResultRow';
