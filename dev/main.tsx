@@ -7,7 +7,7 @@ import { storeSampleProgress } from './sampleProgress';
 import { previewServices } from './standIns';
 import { applyTextScale } from './standIns/textScale';
 
-function renderInto(elementId: string, content: ReactElement): void {
+function renderRoot(elementId: string, content: ReactElement): void {
   const container = document.getElementById(elementId);
   if (container === null) {
     throw new Error(`index.html has no element with id "${elementId}"`);
@@ -24,5 +24,5 @@ if (query.has('sample') && (await previewServices.storage.listKeys()).length ===
   await storeSampleProgress(previewServices);
 }
 
-renderInto('app', <App services={previewServices} />);
-renderInto('controls', <PreviewControls />);
+renderRoot('app', <App services={previewServices} />);
+renderRoot('controls', <PreviewControls />);

@@ -92,7 +92,8 @@ export class TestDevice {
     }
   }
 
-  async study(request, count = Infinity) {
+  /** Starts a session and answers as `answerQuestions` does. */
+  async runSession(request, count = Infinity) {
     await this.dispatch(startSession(request));
     await this.answerQuestions(count);
   }
@@ -112,7 +113,7 @@ export class TestDevice {
     return this.services.sharing.sharedFiles.pop().text;
   }
 
-  /** Everything that the learner owns, archive included. */
+  /** The exported preferences, progress and archive. */
   async readAllData() {
     const { preferences, progress, mockAttempts, reviewLogs } = JSON.parse(await this.exportText());
     return { preferences, progress, mockAttempts, reviewLogs };

@@ -19,7 +19,7 @@ export async function waitUntilIdle() {
   await advanceTime(TAP_GUARD_MS);
 }
 
-export async function launchApp(services) {
+async function launchApp(services) {
   render(<App services={services} />);
   await waitUntilIdle();
   return services;

@@ -96,7 +96,7 @@ export async function readFullHistory(
   return { reviewLogs: [...logChunks, progress.recentLogs].flat(), mockAttempts };
 }
 
-/** Removes deleted attempts, earlier generations and whatever an interrupted write left behind. */
+/** Removes deleted attempts, earlier generations and the orphaned keys of an interrupted write. */
 export async function removeUnreferencedKeys(
   storage: Storage,
   generation: string,

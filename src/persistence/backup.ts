@@ -23,7 +23,7 @@ export const MAX_BACKUP_MEGABYTES = 50;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 const LOG_BATCH_SIZE = 2000;
 
-/** `app` is the first property, so even a file that was cut short starts like this. */
+/** `app` is the first property, so a truncated backup also matches. */
 const BACKUP_START_PATTERN = new RegExp(`^\\{\\s*"app"\\s*:\\s*"${APP_NAME}"`);
 
 /** The fields of `Progress` that are rebuilt from the full history on restore. */

@@ -9,7 +9,7 @@ import { writeValue } from './storedValue';
 const MAX_REPORT_COUNT = 50;
 const MAX_TEXT_LENGTH = 2000;
 
-/** Reports are diagnostics, not the learner's data: a damaged queue starts again empty. */
+/** Reports are diagnostics, not the learner's data: a damaged queue is read as empty. */
 const storedReportsSchema = v.fallback(
   v.pipe(
     v.string(),
@@ -72,7 +72,7 @@ export class ErrorReportQueue {
     }
   }
 
-  /** Sends outside the storage queue, so that a slow sender cannot hold back a save. */
+  /** Sends outside the storage queue, so that a slow sender cannot block a save. */
   private async deliverStoredReports(): Promise<void> {
     const reports = await this.enqueueStorageTask(() => this.readStoredReports());
     const sentIds = reports.length > 0 ? await this.services.errorReportSender.send(reports) : [];

@@ -35,7 +35,7 @@ export class Repository {
   /** The objects that storage is known to hold. Null makes the next save write that part. */
   private savedProgress: Progress | null = null;
   private savedSettings: Settings | null = null;
-  /** The mock history at the last removal of unreferenced keys. Null makes a removal due. */
+  /** The mock history at the last removal of unreferenced keys. Null forces the next removal. */
   private prunedMockSummaries: MockSummary[] | null = null;
   private hasLoadFailed = false;
 

@@ -4,7 +4,7 @@ import type { Storage } from '../services/storage';
 import { isNewerFormat } from './formatVersion';
 import { validateValue } from './validate';
 
-/** Android cannot read a value over about 2 MB, so writing one would lock the learner out. */
+/** Android cannot read a value over about 2 MB, so writing one would fail every later load. */
 const MAX_VALUE_LENGTH = 1_900_000;
 
 export type StoredDataProblem = 'unreadable' | 'damaged' | 'newerFormat';

@@ -30,7 +30,7 @@ describe('loadData', () => {
   it('keeps unsaved answers when it is dispatched again', async () => {
     const device = await launchDevice();
     device.storage.failsWrites = true;
-    await device.study({ kind: 'review' }, 2);
+    await device.runSession({ kind: 'review' }, 2);
     await device.dispatch(loadData());
     expect(device.progress.recentLogs).toHaveLength(2);
   });
@@ -40,7 +40,7 @@ describe('saveChanges', () => {
   it('stores all answers given during a write failure with the next answer', async () => {
     const device = await launchDevice();
     device.storage.failsWrites = true;
-    await device.study({ kind: 'review' }, 3);
+    await device.runSession({ kind: 'review' }, 3);
     device.storage.failsWrites = false;
     await device.answerQuestions(1);
     expect((await device.launch()).progress.recentLogs).toHaveLength(4);

@@ -12,7 +12,7 @@ function launchWithStreak(lastCompletedDate) {
 
 async function completeChallenge(device, dateTime) {
   device.setTime(dateTime);
-  await device.study({ kind: 'daily' });
+  await device.runSession({ kind: 'daily' });
 }
 
 function getDayStatus({ state, progress }) {
@@ -29,8 +29,8 @@ describe('the next day', () => {
 
   beforeEach(async () => {
     device = await launchWithStreak('2027-01-09');
-    await device.study({ kind: 'review' });
-    await device.study({ kind: 'daily' });
+    await device.runSession({ kind: 'review' });
+    await device.runSession({ kind: 'daily' });
   });
 
   it('has not begun at 23:59', () => {
@@ -54,7 +54,7 @@ describe('a challenge that runs from 23:58 to 00:02', () => {
   it('credits the day on which it started', async () => {
     const device = await launchWithStreak('2027-01-09');
     device.setTime('2027-01-10 23:58');
-    await device.study({ kind: 'daily' }, 3);
+    await device.runSession({ kind: 'daily' }, 3);
     device.setTime('2027-01-11 00:02');
     await device.answerQuestions();
     expect(device.progress.streak.lastCompletedDate).toBe('2027-01-10');
@@ -79,18 +79,21 @@ describe('a move from Tokyo on January 11 to Los Angeles on January 10', () => {
   beforeEach(async () => {
     device = await launchWithStreak('2027-01-10');
     await completeChallenge(device, '2027-01-11 08:00');
-    await device.study({ kind: 'review' });
+    await device.runSession({ kind: 'review' });
     setTimeZone('America/Los_Angeles');
   });
 
-  it.each(['2027-01-10 15:05', '2027-01-11 20:00'])('keeps the day done at %s', dateTime => {
-    device.setTime(dateTime);
-    expect(getDayStatus(device)).toMatchObject({
-      challenge: { date: '2027-01-11', completed: true },
-      streak: 5,
-      newCount: 0,
-    });
-  });
+  it.each(['2027-01-10 15:05', '2027-01-11 20:00'])(
+    'keeps the challenge completed at %s',
+    dateTime => {
+      device.setTime(dateTime);
+      expect(getDayStatus(device)).toMatchObject({
+        challenge: { date: '2027-01-11', completed: true },
+        streak: 5,
+        newCount: 0,
+      });
+    },
+  );
 
   it('continues the streak on January 12', async () => {
     await completeChallenge(device, '2027-01-12 09:00');
@@ -104,7 +107,7 @@ describe('a clock that is corrected after a challenge in 2028', () => {
   beforeEach(async () => {
     device = await launchWithStreak('2027-01-09');
     await completeChallenge(device, '2028-01-10 09:00');
-    await device.study({ kind: 'review' }, 2);
+    await device.runSession({ kind: 'review' }, 2);
     device.setTime('2027-01-10 09:10');
     await device.launch();
   });
@@ -117,13 +120,13 @@ describe('a clock that is corrected after a challenge in 2028', () => {
     expect(selectReviewQueue(device.state).dueIds).toHaveLength(7);
   });
 
-  it('clears those cards with one review', async () => {
-    await device.study({ kind: 'review' });
+  it('leaves no card due after one review', async () => {
+    await device.runSession({ kind: 'review' });
     expect(selectReviewQueue(device.state).dueIds).toEqual([]);
   });
 
   it('keeps the best streak', async () => {
-    await device.study({ kind: 'daily' });
+    await device.runSession({ kind: 'daily' });
     expect(device.progress.streak).toEqual({
       current: 1,
       best: 4,

@@ -40,13 +40,13 @@ describe('reportError', () => {
     expect(getStoredOperations(device)).toEqual(range(10, 60).map(String));
   });
 
-  it('cuts a message at 2,000 characters', async () => {
+  it('truncates a message at 2,000 characters', async () => {
     const device = await launchDevice();
     await device.dispatch(reportError('render', 'x'.repeat(100_000)));
     expect(getStoredReports(device)[0].message).toHaveLength(2000);
   });
 
-  it('starts a damaged queue again', async () => {
+  it('replaces a damaged queue', async () => {
     const device = await new TestDevice([['errorReports', '[{']]).launch();
     await device.dispatch(reportError('render', 'error'));
     expect(getStoredOperations(device)).toEqual(['render']);
@@ -94,7 +94,7 @@ describe('reportError', () => {
     const device = await launchDevice();
     device.services.errorReportSender.send = () => new Promise(noop);
     await device.dispatch(reportError('render', 'error'));
-    await device.study({ kind: 'review' }, 1);
+    await device.runSession({ kind: 'review' }, 1);
     expect((await device.launch()).progress.recentLogs).toHaveLength(1);
   });
 });

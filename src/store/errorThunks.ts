@@ -3,11 +3,11 @@ import noop from 'lodash/noop';
 import type { AppThunk } from './rootReducer';
 import { selectIsReady, selectSettings } from './selectors';
 
-/** After a failed load nothing may be written, so reports then wait in memory. */
+/** After a failed load nothing may be written, so reports then stay in memory. */
 export function flushErrorReports(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { errorReports }) => {
     if (selectIsReady(getState())) {
-      // A failed flush has nowhere to be reported. Its reports stay queued for the next one.
+      // Reporting a failed flush would recurse. Its reports stay queued for the next one.
       await errorReports.flush().catch(noop);
     }
   };

@@ -15,60 +15,71 @@ const HISTORY = createLargeHistory({ logCount: 440, studyDayCount: 3, mockCount:
 
 interface Scenario {
   name: string;
-  prepare?: (device: TestDevice) => Promise<unknown>;
-  act: (device: TestDevice) => Promise<unknown>;
-  /** The number of archive keys that `act` leaves. */
+  prepareState?: (device: TestDevice) => Promise<unknown>;
+  runOperation: (device: TestDevice) => Promise<unknown>;
+  /** The number of archive keys that `runOperation` leaves. */
   archiveKeyCount: number;
 }
 
 const SCENARIOS: Scenario[] = [
   {
     name: 'answering',
-    prepare: device => device.dispatch(startSession({ kind: 'review' })),
-    act: device => device.chooseAnswer(),
+    prepareState: device => device.dispatch(startSession({ kind: 'review' })),
+    runOperation: device => device.chooseAnswer(),
     archiveKeyCount: 2,
   },
   {
     name: 'rating',
-    prepare: device => device.study({ kind: 'review' }, 0).then(() => device.chooseAnswer()),
-    act: device => device.dispatch(rateCurrentAnswer('easy')),
+    prepareState: async device => {
+      await device.dispatch(startSession({ kind: 'review' }));
+      await device.chooseAnswer();
+    },
+    runOperation: device => device.dispatch(rateCurrentAnswer('easy')),
     archiveKeyCount: 2,
   },
   {
     name: 'finishing a challenge',
-    prepare: device => device.study({ kind: 'daily' }, 4),
-    act: device => device.chooseAnswer(),
+    prepareState: device => device.runSession({ kind: 'daily' }, 4),
+    runOperation: device => device.chooseAnswer(),
     archiveKeyCount: 2,
   },
   {
     name: 'closing a log chunk',
-    prepare: device => device.study({ kind: 'review' }, 11),
-    act: device => device.chooseAnswer(),
+    prepareState: device => device.runSession({ kind: 'review' }, 11),
+    runOperation: device => device.chooseAnswer(),
     archiveKeyCount: 3,
   },
   {
     name: 'submitting a mock exam that closes a log chunk',
-    prepare: device => device.answerMock(12),
-    act: device => device.dispatch(submitMock()),
+    prepareState: device => device.answerMock(12),
+    runOperation: device => device.dispatch(submitMock()),
     archiveKeyCount: 4,
   },
   {
     name: 'deleting a mock exam',
-    act: device =>
+    runOperation: device =>
       device.dispatch(mockAttemptDeleted({ attemptId: HISTORY.progress.mockSummaries[0].id })),
     archiveKeyCount: 1,
   },
   {
     name: 'changing progress and settings together',
-    act: device =>
+    runOperation: device =>
       Promise.all([
         device.dispatch(bookmarkChanged({ questionId: 'sql-01', bookmarked: true })),
         device.dispatch(preferencesChanged({ newPerDay: 5 })),
       ]),
     archiveKeyCount: 2,
   },
-  { name: 'resetting', act: device => device.dispatch(resetProgress()), archiveKeyCount: 0 },
-  { name: 'restoring', act: device => device.restoreText(BACKUP_V1_TEXT), archiveKeyCount: 2 },
+  {
+    name: 'resetting',
+    runOperation: device => device.dispatch(resetProgress()),
+    archiveKeyCount: 0,
+  },
+  {
+    name: 'restoring',
+    runOperation: device => device.restoreText(BACKUP_V1_TEXT),
+    archiveKeyCount: 2,
+  },
 ];
 
 async function readAfterRelaunch(device) {
@@ -81,23 +92,23 @@ function countArchiveKeys(device) {
   return [...device.storage.values.keys()].filter(key => key.includes('/')).length;
 }
 
-describe.each(SCENARIOS)('$name', ({ prepare, act, archiveKeyCount }) => {
+describe.each(SCENARIOS)('$name', ({ prepareState, runOperation, archiveKeyCount }) => {
   let dataBefore;
   let dataAfter;
   let writeIndexes;
 
   async function prepareDevice() {
     const device = await launchDevice(HISTORY);
-    await prepare?.(device);
+    await prepareState?.(device);
     device.storage.writeCount = 0;
     return device;
   }
 
-  /** Fails the write at `writeIndex` and all later ones, then repairs storage. */
-  async function actUntilWrite(writeIndex, appliesFailedWrites = false) {
+  /** Fails the write at `writeIndex` and all later ones, then enables writes again. */
+  async function runUntilWrite(writeIndex, appliesFailedWrites = false) {
     const device = await prepareDevice();
     Object.assign(device.storage, { maxWriteCount: writeIndex, appliesFailedWrites });
-    const [{ status }] = await Promise.allSettled([act(device)]);
+    const [{ status }] = await Promise.allSettled([runOperation(device)]);
     device.storage.maxWriteCount = Infinity;
     return { device, isRejected: status === 'rejected' };
   }
@@ -105,13 +116,13 @@ describe.each(SCENARIOS)('$name', ({ prepare, act, archiveKeyCount }) => {
   beforeAll(async () => {
     const device = await prepareDevice();
     dataBefore = await device.readAllData();
-    await act(device);
+    await runOperation(device);
     dataAfter = await device.readAllData();
     writeIndexes = range(device.storage.writeCount);
   });
 
   it('stores the change when no write fails', async () => {
-    const { device } = await actUntilWrite(Infinity);
+    const { device } = await runUntilWrite(Infinity);
     expect(dataAfter).not.toEqual(dataBefore);
     expect(await readAfterRelaunch(device)).toEqual(dataAfter);
     expect(countArchiveKeys(device)).toBe(archiveKeyCount);
@@ -122,18 +133,18 @@ describe.each(SCENARIOS)('$name', ({ prepare, act, archiveKeyCount }) => {
     ['has writes that take effect but report failure', true],
   ])('relaunches to the state before or after when it %s', async (_name, appliesFailedWrites) => {
     for (const writeIndex of writeIndexes) {
-      const { device } = await actUntilWrite(writeIndex, appliesFailedWrites);
+      const { device } = await runUntilWrite(writeIndex, appliesFailedWrites);
       expect([dataBefore, dataAfter]).toContainEqual(await readAfterRelaunch(device));
     }
   });
 
   it('reports a failure at any write, and a retry stores the change', async () => {
     for (const writeIndex of writeIndexes) {
-      const { device, isRejected } = await actUntilWrite(writeIndex);
+      const { device, isRejected } = await runUntilWrite(writeIndex);
       expect(device.state.status.hasSaveFailed).toBe(true);
       expect(await device.readAllData()).toEqual(isRejected ? dataBefore : dataAfter);
 
-      await (isRejected ? act(device) : device.dispatch(saveChanges()));
+      await (isRejected ? runOperation(device) : device.dispatch(saveChanges()));
 
       expect(device.state.status.hasSaveFailed).toBe(false);
       expect(await readAfterRelaunch(device)).toEqual(dataAfter);
@@ -143,7 +154,7 @@ describe.each(SCENARIOS)('$name', ({ prepare, act, archiveKeyCount }) => {
 
   it('has no unreferenced key after a kill at any write, a relaunch and one change', async () => {
     for (const writeIndex of writeIndexes) {
-      const { device } = await actUntilWrite(writeIndex);
+      const { device } = await runUntilWrite(writeIndex);
       await device.launch();
       await device.dispatch(bookmarkChanged({ questionId: 'sql-02', bookmarked: true }));
       const { logChunkCount, mockSummaries } = device.progress;

@@ -33,7 +33,7 @@ function launchWithFault(fault) {
 describe.each([
   ['progress', 'missing', null, 'damaged'],
   ['progress', 'empty', '', 'damaged'],
-  ['progress', 'cut short', STORED_VALUES.get('progress').slice(0, 5000), 'damaged'],
+  ['progress', 'truncated', STORED_VALUES.get('progress').slice(0, 5000), 'damaged'],
   ['progress', 'JSON null', 'null', 'damaged'],
   ['progress', 'invalid', changeField('progress', 'progress.cards.sql-01.due', null), 'damaged'],
   ['progress', 'in a newer format', '{"formatVersion":2}', 'newerFormat'],
@@ -70,7 +70,7 @@ describe('when a read throws', () => {
     expect(device.progress.streak.current).toBe(7);
   });
 
-  it('does not take the empty result of the retry for a first launch', async () => {
+  it('does not treat the empty result of the retry as a first launch', async () => {
     const device = await launchWithFault({ losesManifest: true });
     await device.dispatch(loadData());
     expect(device.state.status.load).toMatchObject({ phase: 'failed', problem: 'unreadable' });
@@ -131,9 +131,9 @@ describe('a damaged archive value', () => {
     });
   });
 
-  it('stays as it is while the learner goes on studying', async () => {
+  it('is left unchanged by later saves', async () => {
     const device = await launchWithValue(V1_LOG_CHUNK_KEY, '[{');
-    await device.study({ kind: 'daily' });
+    await device.runSession({ kind: 'daily' });
     expect((await device.launch()).progress.streak.current).toBe(8);
     expect(device.storage.values.get(V1_LOG_CHUNK_KEY)).toBe('[{');
   });

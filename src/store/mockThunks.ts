@@ -65,7 +65,9 @@ export function toggleMockFlag(): AppThunk {
 }
 
 export function showMockQuestion(index: number): AppThunk {
-  return updateMock(mock => (index in mock.items ? { ...mock, currentIndex: index } : mock));
+  return updateMock(mock =>
+    mock.items[index] === undefined ? mock : { ...mock, currentIndex: index },
+  );
 }
 
 /** Rejects if the stored attempt is unreadable or damaged. */

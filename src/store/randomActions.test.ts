@@ -32,11 +32,11 @@ const REQUESTS = [
 
 /** Each step takes the device and the value drawn for it. */
 const STEPS = {
-  async study(device, { request, ratings }) {
+  async runSession(device, { request, ratings }) {
     await device.dispatch(startSession(request));
-    await STEPS.answer(device, ratings);
+    await STEPS.answerQuestions(device, ratings);
   },
-  async answer(device, ratings) {
+  async answerQuestions(device, ratings) {
     for (const rating of ratings) {
       if (getCurrentItem(device.state.session) !== undefined) {
         await device.chooseAnswer(rating !== 'again');
@@ -45,7 +45,7 @@ const STEPS = {
       }
     }
   },
-  async undo(device) {
+  async undoRating(device) {
     device.store.dispatch(undoRequested());
     await device.dispatch(rateCurrentAnswer('easy'));
   },
@@ -54,15 +54,15 @@ const STEPS = {
   discardMock: device => device.dispatch(mockDiscarded()),
   deleteMock: device =>
     device.dispatch(mockAttemptDeleted({ attemptId: device.progress.mockSummaries[0]?.id })),
-  async moveClock(device, offsetMs) {
+  async shiftClock(device, offsetMs) {
     device.now += offsetMs;
     await device.dispatch(syncMockClock());
   },
-  moveTimeZone: (_device, timeZone) => setTimeZone(timeZone),
+  changeTimeZone: (_device, timeZone) => setTimeZone(timeZone),
   failWrites(device, remainingWriteCount) {
     device.storage.maxWriteCount = device.storage.writeCount + remainingWriteCount;
   },
-  async relaunch(device) {
+  async relaunchApp(device) {
     const { status, history, settings } = device.state;
     device.storage.maxWriteCount = Infinity;
     await device.launch();
@@ -72,8 +72,9 @@ const STEPS = {
       expect(device.state.settings).toEqual(settings);
     }
   },
-  reset: device => Promise.allSettled([device.dispatch(resetProgress())]),
-  restore: async device => Promise.allSettled([device.restoreText(await device.exportText())]),
+  resetProgress: device => Promise.allSettled([device.dispatch(resetProgress())]),
+  restoreBackup: async device =>
+    Promise.allSettled([device.restoreText(await device.exportText())]),
 };
 
 function createStep(name, valueArbitrary = fc.constant(null), weight = 1) {
@@ -94,21 +95,21 @@ const clockOffsetArbitrary = fc.oneof(
 );
 
 const COMMON_STEPS = [
-  createStep('study', studyArbitrary, 6),
-  createStep('answer', ratingsArbitrary, 2),
-  createStep('undo'),
+  createStep('runSession', studyArbitrary, 6),
+  createStep('answerQuestions', ratingsArbitrary, 2),
+  createStep('undoRating'),
   createStep('answerMock', fc.nat(12), 2),
   createStep('submitMock', undefined, 2),
   createStep('discardMock'),
   createStep('deleteMock'),
-  createStep('moveClock', clockOffsetArbitrary, 4),
+  createStep('shiftClock', clockOffsetArbitrary, 4),
   createStep('failWrites', fc.nat(4), 2),
-  createStep('relaunch', undefined, 3),
-  createStep('restore'),
+  createStep('relaunchApp', undefined, 3),
+  createStep('restoreBackup'),
 ];
 
-/** Runs random steps, ends each run with a retry and a relaunch, and passes the device to `check`. */
-function assertAfterSteps(stepArbitraries, check, history = HISTORY) {
+/** Runs random steps, a retry and a relaunch, then passes the progress and logs to `checkData`. */
+function assertAfterSteps(stepArbitraries, checkData, history = HISTORY) {
   const stepsArbitrary = fc.array(fc.oneof(...stepArbitraries), { minLength: 15, maxLength: 25 });
   return fc.assert(
     fc.asyncProperty(stepsArbitrary, async steps => {
@@ -119,8 +120,8 @@ function assertAfterSteps(stepArbitraries, check, history = HISTORY) {
       }
       device.storage.maxWriteCount = Infinity;
       await device.dispatch(saveChanges());
-      await STEPS.relaunch(device);
-      check(device.progress, (await device.readAllData()).reviewLogs);
+      await STEPS.relaunchApp(device);
+      checkData(device.progress, (await device.readAllData()).reviewLogs);
     }),
     PARAMETERS,
   );
@@ -141,8 +142,8 @@ describe('after random actions, clock jumps, write failures and relaunches', () 
   it('loads finite cards and every log once, also across time zones and resets', async () => {
     const steps = [
       ...COMMON_STEPS,
-      createStep('moveTimeZone', fc.constantFrom(...TIME_ZONES), 2),
-      createStep('reset'),
+      createStep('changeTimeZone', fc.constantFrom(...TIME_ZONES), 2),
+      createStep('resetProgress'),
     ];
     await assertAfterSteps(steps, (progress, logs) => {
       const numbers = Object.values(progress.cards).flatMap(card => [
@@ -178,12 +179,12 @@ describe('after random actions, clock jumps, write failures and relaunches', () 
       ratings: ratingsArbitrary,
     });
     const steps = [
-      createStep('study', reviewArbitrary, 6),
-      createStep('answer', ratingsArbitrary, 3),
-      createStep('undo'),
-      createStep('moveClock', fc.nat(DAY_MS), 2),
+      createStep('runSession', reviewArbitrary, 6),
+      createStep('answerQuestions', ratingsArbitrary, 3),
+      createStep('undoRating'),
+      createStep('shiftClock', fc.nat(DAY_MS), 2),
       createStep('failWrites', fc.nat(4)),
-      createStep('relaunch', undefined, 2),
+      createStep('relaunchApp', undefined, 2),
     ];
     const checkNewLimit = (_progress, logs) => {
       const newCounts = Object.values(countBy(uniqBy(logs, 'questionId'), getLogDate));

@@ -25,7 +25,7 @@ function getSessionIds(device) {
 describe('startSession', () => {
   it('serves due cards before new ones', async () => {
     const device = await launchDevice();
-    await device.study(DRILL, 2);
+    await device.runSession(DRILL, 2);
     device.setTime('2027-01-13 09:00');
     await device.dispatch(startSession({ kind: 'review' }));
     expect(getSessionIds(device).slice(0, 2)).toEqual(['sql-01', 'sql-02']);
@@ -66,7 +66,7 @@ describe('submitAnswer', () => {
 
   it('leaves 7 new cards after three answers and a relaunch', async () => {
     const device = await launchDevice();
-    await device.study({ kind: 'review' }, 3);
+    await device.runSession({ kind: 'review' }, 3);
     expect(selectReviewQueue((await device.launch()).state).newIds).toHaveLength(7);
   });
 
@@ -133,7 +133,7 @@ describe('rateCurrentAnswer', () => {
 describe('undoRequested', () => {
   it('lets the previous answer be rated again without a second log', async () => {
     const device = await launchDevice();
-    await device.study(DRILL, 1);
+    await device.runSession(DRILL, 1);
     await device.dispatch(undoRequested());
     await device.dispatch(rateCurrentAnswer('easy'));
     expect(device.progress.cards['sql-01']).toMatchObject({ stability: 15.69105, reps: 1 });
@@ -142,7 +142,7 @@ describe('undoRequested', () => {
 
   it('reaches only one answer back', async () => {
     const device = await launchDevice();
-    await device.study(DRILL, 2);
+    await device.runSession(DRILL, 2);
     await device.dispatch(undoRequested());
     await device.dispatch(undoRequested());
     expect(device.state.session.currentIndex).toBe(1);
@@ -153,7 +153,7 @@ describe('undoRequested', () => {
       createLargeHistory({ logCount: 199, studyDayCount: 2, mockCount: 0, now: NOW }),
     );
     await device.answerMock(50);
-    await device.study(DRILL, 1);
+    await device.runSession(DRILL, 1);
     await device.dispatch(submitMock());
     await device.dispatch(undoRequested());
     await device.dispatch(rateCurrentAnswer('easy'));

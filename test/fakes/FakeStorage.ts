@@ -4,7 +4,7 @@ const MAX_READABLE_LENGTH = 2_000_000;
 
 /** An in-memory store that fails in the ways that AsyncStorage does. */
 export class FakeStorage implements Storage {
-  values = new Map<string, string>();
+  values: Map<string, string>;
   /** Completed `set` and `remove` calls. */
   writeCount = 0;
   failsReads = false;

@@ -35,7 +35,7 @@ describe('extendStreak', () => {
     expect(extendStreak(buildStreak(lastDate), '2027-01-10')).toEqual(buildStreak(lastDate));
   });
 
-  it('replaces a date written under a wrong clock and keeps the best streak', () => {
+  it('replaces an invalid future date and keeps the best streak', () => {
     expect(extendStreak(buildStreak('2028-01-10'), '2027-01-10')).toEqual({
       current: 1,
       best: 4,

@@ -8,7 +8,8 @@ import { estimateMinutes } from './studyTime';
 import { getWorkload, type Workload } from './workload';
 
 const FINAL_PERIOD_DAYS = 30;
-const AMPLE_ANSWERS_PER_QUESTION = 8;
+/** The answer budget is the number of days until the exam times the daily goal. */
+const MAX_PRACTICE_BUDGET_PER_QUESTION = 8;
 
 /** The questions of `examPractice` are those of `getExamPracticeIds`. */
 export type PlanAction =
@@ -37,8 +38,8 @@ function countQuestions(action: PlanAction): number {
 }
 
 /**
- * Practice is the better use of time when the exam is near or answers are scarce. Before that, the
- * review leads to nearly the same exam-day score with fewer answers.
+ * Practice scores higher when `daysUntilExam` or the remaining answer budget is small. Otherwise the
+ * review reaches nearly the same exam-day score with fewer answers.
  */
 function isPracticePreferred(
   bank: QuestionBank,
@@ -47,12 +48,12 @@ function isPracticePreferred(
 ): boolean {
   return (
     daysUntilExam <= FINAL_PERIOD_DAYS ||
-    daysUntilExam * dailyGoal <= AMPLE_ANSWERS_PER_QUESTION * bank.questions.length
+    daysUntilExam * dailyGoal <= MAX_PRACTICE_BUDGET_PER_QUESTION * bank.questions.length
   );
 }
 
 /** `workload` is null without an exam date or with a past one. */
-function chooseSession(
+function chooseAction(
   progress: Progress,
   bank: QuestionBank,
   preferences: PlanPreferences,
@@ -79,11 +80,11 @@ export function getDailyPlan(
   const countdown = getExamCountdown(preferences.examDate, now);
   const { daysUntilExam } = countdown;
   const workload = daysUntilExam === null ? null : getWorkload(progress, bank, now, daysUntilExam);
-  const session = chooseSession(progress, bank, preferences, workload, now);
-  const questionCount = countQuestions(session);
+  const action = chooseAction(progress, bank, preferences, workload, now);
+  const questionCount = countQuestions(action);
   return {
     ...countdown,
-    action: questionCount === 0 ? { kind: 'done' } : session,
+    action: questionCount === 0 ? { kind: 'done' } : action,
     estimatedMinutes: estimateMinutes(progress, questionCount),
     paceWarning: workload === null ? null : getPaceWarning(preferences, workload),
   };

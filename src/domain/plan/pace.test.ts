@@ -55,7 +55,7 @@ describe('getPaceWarning', () => {
     expect(getPaceWarning(DEFAULT_PACE, workload).uncoveredCount).toBe(55);
   });
 
-  it("makes room in the goal when today's answers went to other questions", () => {
+  it("raises the daily goal when today's answers went to other questions", () => {
     const workload = buildWorkload({ daysUntilExam: 1, unseenCount: 8, answeredTodayCount: 50 });
     expect(getPaceWarning(DEFAULT_PACE, workload).fix).toEqual({ newPerDay: 10, dailyGoal: 58 });
   });

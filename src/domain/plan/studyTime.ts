@@ -11,7 +11,7 @@ const MAX_ANSWER_MS = 3 * millisecondsInMinute;
 /** `elapsedMs` ends when a choice is tapped, so it leaves out the explanation and the rating. */
 const EXPLANATION_MS = 15_000;
 
-/** The median ignores a question that was left open. Mock logs hold only an average time. */
+/** The median ignores outliers from idle time. Mock logs hold only an average time. */
 function estimateAnswerMs({ recentLogs }: Pick<Progress, 'recentLogs'>): number {
   const samples = recentLogs
     .filter(log => log.source !== 'mock')

@@ -39,7 +39,7 @@ export function getWorkload(
     daysUntilExam,
     unseenCount: getUnseenIds(progress, bank).length,
     answeredTodayCount: getDailyTotal(progress.dailyTotals, today).answerCount,
-    // `recentLogs` can lack the start of a long day, and `newCardUsage` counts only reviews.
+    // Today's earliest logs can already be archived, and `newCardUsage` counts only reviews.
     introducedTodayCount: Math.max(
       countIntroducedCards(progress, now),
       getNewCardUsage(progress, today).count,

@@ -2,7 +2,7 @@ import type { QuestionBank } from '../questions/questionBank';
 import { getStudyTotals } from '../statistics/studyTotals';
 import type { Progress } from './progress';
 
-/** The figures by which a learner can tell two sets of progress apart. */
+/** The totals that the restore dialog compares between the current progress and a backup. */
 export interface ProgressTotals {
   answerCount: number;
   mockCount: number;

@@ -11,7 +11,7 @@ export interface StemPart {
 const SENTENCE_BOUNDARY = /(?<=。(?!」)|[.?]["”]?\s|\n)/;
 const PROMPT_ENDING = /(か。|\?)\s*$/;
 
-/** Splits a stem so that a long scenario can be set lighter than the question that it leads to. */
+/** Splits `stem` by role, so that the context and the prompt can have different font weights. */
 export function splitStem(stem: LocalizedText, language: Language): StemPart[] {
   const negativePhrase = NEGATIVE_STEM_PHRASE[language];
   const sentences = stem[language].split(SENTENCE_BOUNDARY);

@@ -24,7 +24,7 @@ it.each([
   ['with yesterday completed', '2027-01-10 09:00', '2027-01-09', '2027-01-10'],
   ['with today completed', '2027-01-10 09:00', '2027-01-10', '2027-01-11'],
   ['with tomorrow completed in another time zone', '2027-01-10 09:00', '2027-01-11', '2027-01-12'],
-  ['with a completion under a wrong clock', '2027-01-10 09:00', '2028-01-10', '2027-01-10'],
+  ['with an invalid future completion date', '2027-01-10 09:00', '2028-01-10', '2027-01-10'],
 ])('%s (%s, completed %s) starts on %s', (_name, now, lastCompletedDate, expectedDate) => {
   expect(getIsoTimes('20:00', lastCompletedDate, now)[0]).toBe(`${expectedDate}T11:00:00.000Z`);
 });

@@ -41,7 +41,7 @@ describe('isDue', () => {
     expect(isDue(buildAnsweredCard('2027-01-12 09:00', '2027-01-15 00:00'), NOW)).toBe(false);
   });
 
-  it('waits for the next day when a flight west puts the due time on the day of the answer', () => {
+  it('is false until the next day when a time zone change puts due on the date of lastReview', () => {
     const card = buildAnsweredCard('2027-01-11 23:00', '2027-01-12 00:00');
     setTimeZone('America/Los_Angeles');
     expect(isDue(card, parseLocalTime('2027-01-11 10:00'))).toBe(false);

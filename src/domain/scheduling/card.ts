@@ -1,4 +1,4 @@
-import { countCalendarDays, isWrittenUnderWrongClock } from '../time/localDate';
+import { countCalendarDays, exceedsMaxDaysAhead } from '../time/localDate';
 import type { MemoryState } from './fsrs';
 
 export const CARD_STATES = ['new', 'learning', 'review', 'relearning'] as const;
@@ -39,17 +39,18 @@ export function getElapsedDays({ lastReview }: Card, now: number): number {
   return lastReview === null ? 0 : Math.max(0, countCalendarDays(lastReview, now));
 }
 
-function isReviewedUnderWrongClock({ lastReview }: Card, now: number): boolean {
+/** Whether `lastReview` is further in the future than a time zone change can explain. */
+function hasInvalidLastReview({ lastReview }: Card, now: number): boolean {
   return (
     lastReview !== null &&
     lastReview > now &&
-    isWrittenUnderWrongClock(countCalendarDays(lastReview, now))
+    exceedsMaxDaysAhead(countCalendarDays(lastReview, now))
   );
 }
 
 export function isAnsweredToday(card: Card, now: number): boolean {
   return (
-    card.state !== 'new' && getElapsedDays(card, now) === 0 && !isReviewedUnderWrongClock(card, now)
+    card.state !== 'new' && getElapsedDays(card, now) === 0 && !hasInvalidLastReview(card, now)
   );
 }
 
@@ -65,9 +66,7 @@ export function isDue(card: Card, now: number): boolean {
   if (card.state === 'new') {
     return false;
   }
-  // After a flight west, `due` can fall on the day of the last answer. No correct answer would
-  // reschedule the card on that day, so it waits for the next.
-  return card.due <= now
-    ? !isAnsweredCorrectlyToday(card, now)
-    : isReviewedUnderWrongClock(card, now);
+  // After a westward time zone change, `due` can fall on the date of `lastReview`. A correct answer
+  // on that date would not reschedule the card, so it is not due until the next.
+  return card.due <= now ? !isAnsweredCorrectlyToday(card, now) : hasInvalidLastReview(card, now);
 }

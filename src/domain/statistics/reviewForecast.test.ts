@@ -41,7 +41,7 @@ describe('getReviewForecast', () => {
     expect(getDueCounts(cards)).toEqual([0, 1, 0, 0, 0, 0, 0]);
   });
 
-  it('counts a card that was answered under a wrong clock for today', () => {
+  it('counts a card with an invalid future lastReview for today', () => {
     const cards = [{ lastReview: NOW + 365 * DAY_MS, due: NOW + 368 * DAY_MS }];
 
     expect(getDueCounts(cards)).toEqual([1, 0, 0, 0, 0, 0, 0]);

@@ -2,7 +2,7 @@ import { getActiveCards, type Progress } from '../progress/progress';
 import type { QuestionBank } from '../questions/questionBank';
 import type { Card } from '../scheduling/card';
 
-/** From the best known to the least. */
+/** In descending order of retention. */
 export const STAGES = ['retained', 'reviewing', 'learning', 'unseen'] as const;
 
 export type Stage = (typeof STAGES)[number];

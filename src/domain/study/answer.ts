@@ -73,7 +73,7 @@ function rescheduleCard(progress: Progress, answer: StudyAnswer): Progress {
   return replaceCard(progress, { ...card, bookmarked });
 }
 
-function countNewCard(progress: Progress, answeredAt: number): Progress {
+function incrementNewCardUsage(progress: Progress, answeredAt: number): Progress {
   const usage = getNewCardUsage(progress, toLocalDate(answeredAt));
   return { ...progress, newCardUsage: { ...usage, count: usage.count + 1 } };
 }
@@ -89,7 +89,7 @@ export function recordAnswer(
     return recordChallengeAnswer(updated, log.questionId);
   }
   const usesNewLimit = log.source === 'review' && cardBefore.state === 'new';
-  return usesNewLimit ? countNewCard(updated, log.answeredAt) : updated;
+  return usesNewLimit ? incrementNewCardUsage(updated, log.answeredAt) : updated;
 }
 
 /** Replaces the rating of an answer that `recordAnswer` has already recorded. */

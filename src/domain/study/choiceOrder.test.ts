@@ -12,7 +12,7 @@ describe('createChoiceOrder', () => {
     expect(createOrder(false)).toEqual([2, 3, 0, 1]);
   });
 
-  it('keeps numeric choices ascending', () => {
+  it('keeps the stored order when keepChoiceOrder is set', () => {
     expect(createOrder(true)).toEqual([0, 1, 2, 3]);
   });
 });

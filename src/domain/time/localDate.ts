@@ -8,7 +8,7 @@ export type LocalDate = string;
 
 /**
  * A change of time zone can move the local date back by up to two days. A stored date that is
- * further ahead than that was written under a wrong clock.
+ * further ahead than that is invalid: the clock was incorrect when it was written.
  */
 const MAX_VALID_DAYS_AHEAD = 2;
 
@@ -46,13 +46,13 @@ export function getStartOfDay(timestamp: number, dayOffset: number): number {
   return new Date(timestamp).setHours(24 * dayOffset, 0, 0, 0);
 }
 
-/** `daysSinceStored` is today minus the stored date. */
-export function isWrittenUnderWrongClock(daysSinceStored: number): boolean {
+/** `daysSinceStored` is today minus that date. */
+export function exceedsMaxDaysAhead(daysSinceStored: number): boolean {
   return daysSinceStored < -MAX_VALID_DAYS_AHEAD;
 }
 
 /** Whether a record dated `storedDate` still applies: its date is today or validly ahead. */
 export function isCurrentDate(storedDate: LocalDate, today: LocalDate): boolean {
   const daysSinceStored = countDaysBetween(storedDate, today);
-  return daysSinceStored <= 0 && !isWrittenUnderWrongClock(daysSinceStored);
+  return daysSinceStored <= 0 && !exceedsMaxDaysAhead(daysSinceStored);
 }
