@@ -2,7 +2,7 @@ import { questionBank } from '../src/content';
 import type { FigureText, SingleFigure } from '../src/domain/questions/figure';
 import type { Language } from '../src/domain/questions/language';
 
-export interface PlainTable {
+interface PlainTable {
   caption?: string;
   header: string[];
   rows: string[][];
@@ -35,17 +35,25 @@ export function extractNumbers(text: string): number[] {
   return matches.map(match => Number(match.replace(/,/g, '').replace('−', '-')));
 }
 
-/** Returns the figure at `index` among the question's figures of `type`, inside a group or not. */
+/** Returns the question's figures of `type`, inside a group or not. */
+function listFigures<Type extends SingleFigure['type']>(
+  questionId: string,
+  type: Type,
+): (SingleFigure & { type: Type })[] {
+  const { figure } = questionBank.getQuestion(questionId);
+  const figures = figure?.type === 'group' ? figure.figures : [figure];
+  return figures.filter(
+    (candidate): candidate is SingleFigure & { type: Type } => candidate?.type === type,
+  );
+}
+
+/** `index` counts only the figures of `type`. */
 export function getFigure<Type extends SingleFigure['type']>(
   questionId: string,
   type: Type,
   index = 0,
 ): SingleFigure & { type: Type } {
-  const { figure } = questionBank.getQuestion(questionId);
-  const figures = figure?.type === 'group' ? figure.figures : [figure];
-  const match = figures.filter(
-    (candidate): candidate is SingleFigure & { type: Type } => candidate?.type === type,
-  )[index];
+  const match = listFigures(questionId, type)[index];
   if (match === undefined) {
     throw new RangeError(`Question "${questionId}" has no ${type} figure at index ${index}`);
   }
@@ -61,4 +69,10 @@ export function getTable(questionId: string, language: Language, index = 0): Pla
     header: header.map(localizeText),
     rows: rows.map(row => row.map(localizeText)),
   };
+}
+
+export function listTables(questionId: string, language: Language): PlainTable[] {
+  return listFigures(questionId, 'table').map((_table, index) =>
+    getTable(questionId, language, index),
+  );
 }

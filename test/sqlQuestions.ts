@@ -1,12 +1,11 @@
 import initSqlJs from 'sql.js';
 
-import { questionBank } from '../src/content';
 import type { Language } from '../src/domain/questions/language';
-import { getTable, type PlainTable } from './answerKeys';
+import { listTables } from './answerKeys';
 
 type SqlValue = string | number | null;
 
-export interface QueryResult {
+interface QueryResult {
   columns: string[];
   rows: SqlValue[][];
 }
@@ -18,14 +17,6 @@ function parseCell(cell: string): SqlValue {
   return /^\d+$/.test(cell) ? Number(cell) : cell;
 }
 
-function getTables(questionId: string, language: Language): PlainTable[] {
-  const { figure } = questionBank.getQuestion(questionId);
-  const figures = figure?.type === 'group' ? figure.figures : [figure];
-  return figures
-    .filter(candidate => candidate?.type === 'table')
-    .map((_, index) => getTable(questionId, language, index));
-}
-
 /** Runs `query` on an in-memory database of the question's tables, each named by its caption. */
 export async function runQuery(
   questionId: string,
@@ -35,7 +26,7 @@ export async function runQuery(
   const { Database } = await initSqlJs();
   const database = new Database();
   try {
-    for (const { caption, header, rows } of getTables(questionId, language)) {
+    for (const { caption, header, rows } of listTables(questionId, language)) {
       database.run(`CREATE TABLE ${caption} (${header.join(', ')})`);
       const placeholders = header.map(() => '?').join(', ');
       for (const row of rows) {

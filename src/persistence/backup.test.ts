@@ -1,9 +1,9 @@
 import noop from 'lodash/noop';
-import set from 'lodash/set';
 
 import { buildProgress, buildSettings, NOW } from '../../test/builders';
 import { buildPickedFile } from '../../test/fakes/FakeFiles';
 import { BACKUP_V1_TEXT } from '../../test/fixtures';
+import { setJsonField } from '../../test/jsonText';
 import { createBackupFile, readBackup } from './backup';
 
 const INDENTED_TEXT = JSON.stringify(JSON.parse(BACKUP_V1_TEXT), null, 2);
@@ -13,7 +13,7 @@ function readText(text, sizeBytes?) {
 }
 
 function changeField(fieldPath, value) {
-  return JSON.stringify(set(JSON.parse(BACKUP_V1_TEXT), fieldPath, value));
+  return setJsonField(BACKUP_V1_TEXT, fieldPath, value);
 }
 
 describe('readBackup', () => {

@@ -76,10 +76,15 @@ describe('saveChanges', () => {
 });
 
 describe('resetProgress', () => {
-  it('leaves new cards and no history', async () => {
+  it('leaves the progress of a fresh install', async () => {
     const device = await launchFixture();
     await device.dispatch(resetProgress());
     expect((await device.launch()).progress).toEqual(buildProgress());
+  });
+
+  it('removes every archive key', async () => {
+    const device = await launchFixture();
+    await device.dispatch(resetProgress());
     expect([...device.storage.values.keys()]).toEqual(['progress', 'settings']);
   });
 
@@ -147,18 +152,25 @@ describe('12,000 logs on storage that refuses to read over 2 MB', () => {
     now: NOW,
   });
 
-  it('all load', async () => {
+  it('are all read back', async () => {
     const { reviewLogs } = await (await launchDevice(history)).readAllData();
     expect(JSON.stringify(reviewLogs).length).toBeGreaterThan(2_000_000);
     expect(new Set(reviewLogs.map(log => log.id)).size).toBe(12_000);
   });
 
-  it('move to another device, with progress reported up to 1', async () => {
+  it('are restored unchanged on another device', async () => {
+    const text = await (await launchDevice(history)).exportText();
+    const device = await launchDevice();
+    await device.restoreText(text);
+    // `toBe` on the texts would print a diff of several megabytes.
+    expect((await (await device.launch()).exportText()) === text).toBe(true);
+  });
+
+  it('are restored with progress reported up to 1', async () => {
     const text = await (await launchDevice(history)).exportText();
     const device = await launchDevice();
     const onProgress = jest.fn();
     await device.dispatch(restoreBackup(await readBackup(buildPickedFile(text), noop), onProgress));
-    expect((await (await device.launch()).exportText()) === text).toBe(true);
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 });

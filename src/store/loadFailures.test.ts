@@ -1,5 +1,3 @@
-import set from 'lodash/set';
-
 import {
   BACKUP_V1_TEXT,
   STORAGE_V1_ENTRIES,
@@ -7,6 +5,7 @@ import {
   V1_ATTEMPT_KEY,
   V1_LOG_CHUNK_KEY,
 } from '../../test/fixtures';
+import { setJsonField } from '../../test/jsonText';
 import { TestDevice } from '../../test/TestDevice';
 import { continueWithDefaultSettings, loadData, resetProgress, saveChanges } from './dataThunks';
 import { loadMockAttempt } from './mockThunks';
@@ -15,7 +14,7 @@ import { preferencesChanged } from './settingsSlice';
 const STORED_VALUES = new Map(STORAGE_V1_ENTRIES);
 
 function changeField(key, fieldPath, value) {
-  return JSON.stringify(set(JSON.parse(STORED_VALUES.get(key)), fieldPath, value));
+  return setJsonField(STORED_VALUES.get(key), fieldPath, value);
 }
 
 /** A null `text` removes the key. */

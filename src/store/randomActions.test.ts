@@ -108,6 +108,12 @@ const COMMON_STEPS = [
   createStep('restoreBackup'),
 ];
 
+const ALL_STEPS = [
+  ...COMMON_STEPS,
+  createStep('changeTimeZone', fc.constantFrom(...TIME_ZONES), 2),
+  createStep('resetProgress'),
+];
+
 /** Runs random steps, a retry and a relaunch, then passes the progress and logs to `checkData`. */
 function assertAfterSteps(stepArbitraries, checkData, history = HISTORY) {
   const stepsArbitrary = fc.array(fc.oneof(...stepArbitraries), { minLength: 15, maxLength: 25 });
@@ -139,19 +145,19 @@ function getLogDate(log) {
 }
 
 describe('after random actions, clock jumps, write failures and relaunches', () => {
-  it('loads finite cards and every log once, also across time zones and resets', async () => {
-    const steps = [
-      ...COMMON_STEPS,
-      createStep('changeTimeZone', fc.constantFrom(...TIME_ZONES), 2),
-      createStep('resetProgress'),
-    ];
-    await assertAfterSteps(steps, (progress, logs) => {
+  it('has only finite numbers in its cards, also across time zones and resets', async () => {
+    await assertAfterSteps(ALL_STEPS, progress => {
       const numbers = Object.values(progress.cards).flatMap(card => [
         card.stability,
         card.difficulty,
         card.due,
       ]);
       expect(numbers.every(Number.isFinite)).toBe(true);
+    });
+  });
+
+  it('has every log exactly once, also across time zones and resets', async () => {
+    await assertAfterSteps(ALL_STEPS, (progress, logs) => {
       expect(logs).toHaveLength(countLogs(progress));
       expect(uniqBy(logs, 'id')).toHaveLength(logs.length);
     });

@@ -5,7 +5,7 @@ import { getChoiceTexts, getFigure, getKeyText } from '../../../test/answerKeys'
 import { LANGUAGES } from '../../domain/questions/language';
 
 describe.each(LANGUAGES)('data-collection answer keys (%s)', language => {
-  test('data-collection-04 has the only JSON that parses to the CSV data', () => {
+  test('data-collection-04: the key is the only JSON that parses to the CSV data', () => {
     const questionId = 'data-collection-04';
     const [, ...rows] = getFigure(questionId, 'code')
       .code.split('\n')

@@ -3,7 +3,7 @@ import { LANGUAGES } from '../../domain/questions/language';
 
 /** Returns the team with the higher win rate in a row of "won / pursued" cells. */
 function getLeadingTeam(row: string[]) {
-  const [wonA = NaN, pursuedA = NaN, wonB = NaN, pursuedB = NaN] = row.flatMap(extractNumbers);
+  const [wonA, pursuedA, wonB, pursuedB] = row.flatMap(extractNumbers);
   return wonA / pursuedA > wonB / pursuedB ? 'A' : 'B';
 }
 
@@ -13,11 +13,11 @@ describe.each(LANGUAGES)('data-literacy answer keys (%s)', language => {
     const keyText = getKeyText(id, language);
     const defectRates = new Map(
       getTable(id, language).rows.map(row => {
-        const [outputCount = NaN, defectCount = NaN] = row.flatMap(extractNumbers);
+        const [outputCount, defectCount] = row.flatMap(extractNumbers);
         return [row[0], defectCount / outputCount];
       }),
     );
-    const [comparedRate = NaN, baseRate = NaN] = (keyText.match(/[A-C]/g) ?? []).map(plant =>
+    const [comparedRate, baseRate] = (keyText.match(/[A-C]/g) ?? []).map(plant =>
       defectRates.get(plant),
     );
 
@@ -26,7 +26,7 @@ describe.each(LANGUAGES)('data-literacy answer keys (%s)', language => {
 
   test('data-literacy-02: the key is the decrease divided by the previous rate', () => {
     const id = 'data-literacy-02';
-    const [previousRate = NaN, currentRate = NaN] = extractNumbers(getStem(id, language));
+    const [previousRate, currentRate] = extractNumbers(getStem(id, language));
 
     expect(extractNumbers(getKeyText(id, language))).toEqual([
       expect.closeTo(((previousRate - currentRate) / previousRate) * 100),
@@ -50,8 +50,6 @@ describe.each(LANGUAGES)('data-literacy answer keys (%s)', language => {
       language,
     ).rows.map(row => row.flatMap(extractNumbers));
 
-    expect(totalCounts).toEqual(
-      newCounts.map((count, index) => count + (existingCounts[index] ?? NaN)),
-    );
+    expect(totalCounts).toEqual(newCounts.map((count, index) => count + existingCounts[index]));
   });
 });

@@ -3,7 +3,7 @@ import { runQuery } from '../../../test/sqlQuestions';
 import { LANGUAGES } from '../../domain/questions/language';
 
 describe.each(LANGUAGES)('data-processing answer keys (%s)', language => {
-  test('data-processing-01 has the only string that matches the regular expression', () => {
+  test('data-processing-01: the key is the only string that matches the regular expression', () => {
     const questionId = 'data-processing-01';
     const pattern = new RegExp(getFigure(questionId, 'code').code);
 
@@ -15,7 +15,7 @@ describe.each(LANGUAGES)('data-processing answer keys (%s)', language => {
   });
 
   test.each(['data-processing-02', 'data-processing-03'])(
-    '%s gives the row count of its query',
+    '%s: the key gives the row count of the query',
     async questionId => {
       const { rows } = await runQuery(questionId, language, getFigure(questionId, 'code').code);
 

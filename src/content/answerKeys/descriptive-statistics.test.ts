@@ -1,6 +1,7 @@
 import mean from 'lodash/mean';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+
 import { extractNumbers, getFigure, getKeyText, getStem, getTable } from '../../../test/answerKeys';
 import { LANGUAGES, type Language } from '../../domain/questions/language';
 
@@ -11,14 +12,14 @@ function getSample(questionId: string, language: Language): number[] {
 }
 
 describe.each(LANGUAGES)('descriptive-statistics answer keys (%s)', language => {
-  test('descriptive-statistics-01 is the median', () => {
+  test('descriptive-statistics-01: the key is the median', () => {
     const sortedSample = sortBy(getSample('descriptive-statistics-01', language));
     const median = sortedSample[(sortedSample.length - 1) / 2];
 
     expect(extractNumbers(getKeyText('descriptive-statistics-01', language))).toEqual([median]);
   });
 
-  test('descriptive-statistics-02 is the variance with divisor n − 1', () => {
+  test('descriptive-statistics-02: the key is the variance with divisor n − 1', () => {
     const sample = getSample('descriptive-statistics-02', language);
     const sumOfSquares = sumBy(sample, value => (value - mean(sample)) ** 2);
 
@@ -27,7 +28,7 @@ describe.each(LANGUAGES)('descriptive-statistics answer keys (%s)', language => 
     ]);
   });
 
-  test('descriptive-statistics-03 is the interquartile range of the store that it names', () => {
+  test('descriptive-statistics-03: the key is the interquartile range of the store that it names', () => {
     const keyText = getKeyText('descriptive-statistics-03', language);
     const interquartileRanges = getFigure('descriptive-statistics-03', 'box')
       .boxes.filter(({ name }) =>
@@ -39,8 +40,8 @@ describe.each(LANGUAGES)('descriptive-statistics answer keys (%s)', language => 
     expect(extractNumbers(keyText)).toEqual(interquartileRanges);
   });
 
-  test('descriptive-statistics-05 is the covariance over the product of standard deviations', () => {
-    const [standardDeviationX = NaN, standardDeviationY = NaN, covariance = NaN] = extractNumbers(
+  test('descriptive-statistics-05: the key is the covariance over the product of standard deviations', () => {
+    const [standardDeviationX, standardDeviationY, covariance] = extractNumbers(
       getStem('descriptive-statistics-05', language),
     );
 
@@ -49,7 +50,7 @@ describe.each(LANGUAGES)('descriptive-statistics answer keys (%s)', language => 
     ]);
   });
 
-  test('descriptive-statistics-06 is the share of app members among those who left', () => {
+  test('descriptive-statistics-06: the key is the share of app members among those who left', () => {
     const { header, rows } = getTable('descriptive-statistics-06', language);
     const columnIndex = header.findIndex(label => /退会|Left/.test(label));
     const dataRows = rows.filter(([label = '']) => !/合計|Total/.test(label));

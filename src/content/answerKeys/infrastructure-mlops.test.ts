@@ -9,7 +9,7 @@ function countRestoreBackups(day: number, getBaseDay: (day: number) => number): 
 }
 
 describe.each(LANGUAGES)('infrastructure-mlops answer keys (%s)', language => {
-  test('infrastructure-mlops-03 counts the differential and incremental restore chains', () => {
+  test('infrastructure-mlops-03: the key counts the differential and incremental restore chains', () => {
     const questionId = 'infrastructure-mlops-03';
     const [lastDay] = extractNumbers(getStem(questionId, language));
 

@@ -5,7 +5,7 @@ describe.each(LANGUAGES)('logical-thinking answer keys (%s)', language => {
   test('logical-thinking-03: the key is the growth of the product of the three KPIs', () => {
     const id = 'logical-thinking-03';
     const growthFactor = getTable(id, language).rows.reduce((product, row) => {
-      const [currentValue = NaN, plannedValue = NaN] = row.flatMap(extractNumbers);
+      const [currentValue, plannedValue] = row.flatMap(extractNumbers);
       return product * (plannedValue / currentValue);
     }, 1);
 

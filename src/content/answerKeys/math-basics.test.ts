@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import sum from 'lodash/sum';
 import unzip from 'lodash/unzip';
 import zipWith from 'lodash/zipWith';
+
 import {
   extractNumbers,
   getChoiceTexts,
@@ -19,7 +20,7 @@ const IDENTITY_MATRIX: Matrix = [
 ];
 
 function parseFraction(text: string): number {
-  const [numerator = NaN, denominator = 1] = extractNumbers(text);
+  const [numerator, denominator = 1] = extractNumbers(text);
   return numerator / denominator;
 }
 
@@ -51,7 +52,7 @@ function evaluatePolynomial(polynomial: string, x: number, y: number): number {
 }
 
 describe.each(LANGUAGES)('math-basics answer keys (%s)', language => {
-  test('math-basics-01 is the dot product of the two vectors', () => {
+  test('math-basics-01: the key is the dot product of the two vectors', () => {
     const vectors = getStem('math-basics-01', language).match(/\(.+?\)/g) ?? [];
     const [left = [], right = []] = vectors.map(extractNumbers);
 
@@ -60,7 +61,7 @@ describe.each(LANGUAGES)('math-basics answer keys (%s)', language => {
     ]);
   });
 
-  test('math-basics-02 is the matrix product AB', () => {
+  test('math-basics-02: the key is the matrix product AB', () => {
     const [left = [], right = []] = getMatrices('math-basics-02');
 
     expect(parseMatrix(getKeyText('math-basics-02', language))).toEqual(
@@ -68,7 +69,7 @@ describe.each(LANGUAGES)('math-basics answer keys (%s)', language => {
     );
   });
 
-  test('math-basics-03 is the only choice whose product with A is the identity matrix', () => {
+  test('math-basics-03: the key is the only choice whose product with A is the identity matrix', () => {
     const [matrix = []] = getMatrices('math-basics-03');
     const inverses = getChoiceTexts('math-basics-03', language).filter(choice =>
       isEqual(multiplyMatrices(matrix, parseMatrix(choice)), IDENTITY_MATRIX),
@@ -77,10 +78,10 @@ describe.each(LANGUAGES)('math-basics answer keys (%s)', language => {
     expect(inverses).toEqual([getKeyText('math-basics-03', language)]);
   });
 
-  test('math-basics-05 is the partial derivative with respect to x at the given point', () => {
+  test('math-basics-05: the key is the partial derivative with respect to x at the given point', () => {
     const stem = getStem('math-basics-05', language);
     const [, polynomial = ''] = stem.match(/f\(x, y\) = ([\dxy² +]+)/) ?? [];
-    const [x = NaN, y = NaN] = extractNumbers(stem).slice(-2);
+    const [x, y] = extractNumbers(stem).slice(-2);
     // A central difference is exact for a polynomial of degree 2, whatever the step size.
     const derivative =
       (evaluatePolynomial(polynomial, x + 1, y) - evaluatePolynomial(polynomial, x - 1, y)) / 2;
@@ -88,10 +89,8 @@ describe.each(LANGUAGES)('math-basics answer keys (%s)', language => {
     expect(extractNumbers(getKeyText('math-basics-05', language))).toEqual([derivative]);
   });
 
-  test('math-basics-06 is the size of the union', () => {
-    const [countA = NaN, countB = NaN, intersectionCount = NaN] = extractNumbers(
-      getStem('math-basics-06', language),
-    );
+  test('math-basics-06: the key is the size of the union', () => {
+    const [countA, countB, intersectionCount] = extractNumbers(getStem('math-basics-06', language));
 
     expect(extractNumbers(getKeyText('math-basics-06', language))).toEqual([
       countA + countB - intersectionCount,

@@ -6,7 +6,7 @@ import { LANGUAGES } from '../../domain/questions/language';
 describe.each(LANGUAGES)('model-evaluation answer keys (%s)', language => {
   test('model-evaluation-01: the key is the precision of the confusion matrix', () => {
     const id = 'model-evaluation-01';
-    const [truePositives = NaN, falsePositives = NaN] = getTable(id, language).rows.map(
+    const [truePositives, falsePositives] = getTable(id, language).rows.map(
       ([, predictedSpamCount]) => Number(predictedSpamCount),
     );
     const [keyPercent] = extractNumbers(getKeyText(id, language));
@@ -16,9 +16,7 @@ describe.each(LANGUAGES)('model-evaluation answer keys (%s)', language => {
 
   test('model-evaluation-03: the key is the harmonic mean of precision and recall', () => {
     const id = 'model-evaluation-03';
-    const [fraudCount = NaN, flaggedCount = NaN, truePositives = NaN] = extractNumbers(
-      getStem(id, language),
-    );
+    const [fraudCount, flaggedCount, truePositives] = extractNumbers(getStem(id, language));
     const precision = truePositives / flaggedCount;
     const recall = truePositives / fraudCount;
 

@@ -16,10 +16,10 @@ describe.each(LANGUAGES)('poc-design answer keys (%s)', language => {
       (typeof category === 'string' ? category : category[language]).toLowerCase(),
     );
     // The Japanese "per day" (1日) is a unit, not a quantity.
-    const [arrivalCount = NaN] = extractNumbers(getStem(id, language).replace(/1日/g, ''));
+    const [arrivalCount] = extractNumbers(getStem(id, language).replace(/1日/g, ''));
     const computeThroughput = (choice: string) => {
       const stepIndex = stepNames.findIndex(name => choice.toLowerCase().includes(name));
-      const [newCapacity = NaN] = extractNumbers(choice);
+      const [newCapacity] = extractNumbers(choice);
       const newCapacities = capacities.map((capacity, index) =>
         index === stepIndex ? newCapacity : capacity,
       );

@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+
 import { extractNumbers, getKeyText, getStem, getTable } from '../../../test/answerKeys';
 import { LANGUAGES } from '../../domain/questions/language';
 
@@ -7,10 +8,8 @@ function computeFactorial(value: number): number {
 }
 
 describe.each(LANGUAGES)('probability answer keys (%s)', language => {
-  test('probability-01 is the number of combinations', () => {
-    const [itemCount = NaN, selectedCount = NaN] = extractNumbers(
-      getStem('probability-01', language),
-    );
+  test('probability-01: the key is the number of combinations', () => {
+    const [itemCount, selectedCount] = extractNumbers(getStem('probability-01', language));
     const combinationCount =
       computeFactorial(itemCount) /
       (computeFactorial(selectedCount) * computeFactorial(itemCount - selectedCount));
@@ -18,18 +17,19 @@ describe.each(LANGUAGES)('probability answer keys (%s)', language => {
     expect(extractNumbers(getKeyText('probability-01', language))).toEqual([combinationCount]);
   });
 
-  test('probability-02 is the probability-weighted sum of the amounts', () => {
+  test('probability-02: the key is the probability-weighted sum of the amounts', () => {
     const expectedValue = sumBy(getTable('probability-02', language).rows, row => {
-      const [amount = NaN, probability = NaN] = row.flatMap(extractNumbers);
+      const [amount, probability] = row.flatMap(extractNumbers);
       return amount * probability;
     });
 
     expect(extractNumbers(getKeyText('probability-02', language))).toEqual([expectedValue]);
   });
 
-  test('probability-03 is the posterior probability of a defect given a flag', () => {
-    const [priorPercent = NaN, truePositivePercent = NaN, falsePositivePercent = NaN] =
-      extractNumbers(getStem('probability-03', language));
+  test('probability-03: the key is the posterior probability of a defect given a flag', () => {
+    const [priorPercent, truePositivePercent, falsePositivePercent] = extractNumbers(
+      getStem('probability-03', language),
+    );
     const truePositiveWeight = priorPercent * truePositivePercent;
     const falsePositiveWeight = (100 - priorPercent) * falsePositivePercent;
 

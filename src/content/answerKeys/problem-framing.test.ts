@@ -9,12 +9,12 @@ describe.each(LANGUAGES)('problem-framing answer keys (%s)', language => {
     // The Japanese "per day" (1日) and "per call" (1件) are units, not quantities.
     const stem = getStem(id, language).replace(/(?<!\d)1[日件]/g, '');
     const [
-      dayCount = NaN,
-      dailyCallCount = NaN,
-      deliveryPercent = NaN,
-      deliveryMinutes = NaN,
-      returnPercent = NaN,
-      returnMinutes = NaN,
+      dayCount,
+      dailyCallCount,
+      deliveryPercent,
+      deliveryMinutes,
+      returnPercent,
+      returnMinutes,
     ] = extractNumbers(stem);
     const minutesPerCall =
       Math.max(deliveryPercent * deliveryMinutes, returnPercent * returnMinutes) / 100;

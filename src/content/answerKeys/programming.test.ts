@@ -18,13 +18,13 @@ function runPseudocode(pseudocode: string): number[] {
 }
 
 describe.each(LANGUAGES)('programming answer keys (%s)', language => {
-  test('programming-01 gives the value that the pseudocode prints', () => {
+  test('programming-01: the key gives the value that the pseudocode prints', () => {
     const output = runPseudocode(getFigure('programming-01', 'code').code);
 
     expect(extractNumbers(getKeyText('programming-01', language))).toEqual(output);
   });
 
-  test('programming-05 scales the time by the square of the row count', () => {
+  test('programming-05: the key scales the time by the square of the row count', () => {
     const [rowCount, seconds, largerRowCount] = extractNumbers(getStem('programming-05', language));
 
     expect(extractNumbers(getKeyText('programming-05', language))).toEqual([

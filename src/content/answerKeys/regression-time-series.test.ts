@@ -7,9 +7,7 @@ import { LANGUAGES } from '../../domain/questions/language';
 describe.each(LANGUAGES)('regression-time-series answer keys (%s)', language => {
   test('regression-time-series-01: the key is the observed value minus the prediction', () => {
     const id = 'regression-time-series-01';
-    const [slope = NaN, intercept = NaN, stopCount = NaN, observed = NaN] = extractNumbers(
-      getStem(id, language),
-    );
+    const [slope, intercept, stopCount, observed] = extractNumbers(getStem(id, language));
 
     expect(extractNumbers(getKeyText(id, language))).toEqual([
       observed - (slope * stopCount + intercept),
@@ -27,7 +25,7 @@ describe.each(LANGUAGES)('regression-time-series answer keys (%s)', language => 
 
   test('regression-time-series-04: the key is the mean of the window that ends in May', () => {
     const id = 'regression-time-series-04';
-    const [windowSize = NaN] = extractNumbers(getStem(id, language));
+    const [windowSize] = extractNumbers(getStem(id, language));
     const { categories, series } = getFigure(id, 'line');
     const endIndex = categories.findIndex(month => typeof month !== 'string' && month.en === 'May');
     const windowValues = series

@@ -13,7 +13,7 @@ describe.each(LANGUAGES)('sql answer keys (%s)', language => {
     runQuery(questionId, language, getFigure(questionId, 'code').code);
 
   test.each(['sql-02', 'sql-03'])(
-    '%s lists the values that its query returns',
+    '%s: the key lists the values that the query returns',
     async questionId => {
       const { rows } = await runFigureQuery(questionId);
 
@@ -21,7 +21,7 @@ describe.each(LANGUAGES)('sql answer keys (%s)', language => {
     },
   );
 
-  test('sql-04 gives the count and mean that its query returns', async () => {
+  test('sql-04: the key gives the count and mean that the query returns', async () => {
     const { columns, rows } = await runFigureQuery('sql-04');
     const key = getKeyText('sql-04', language);
 
@@ -29,7 +29,7 @@ describe.each(LANGUAGES)('sql answer keys (%s)', language => {
     expect([extractNumbers(key)]).toEqual(rows);
   });
 
-  test('sql-05 has the only clause that returns exactly the users without orders', async () => {
+  test('sql-05: the key is the only clause that returns exactly the users without orders', async () => {
     const orderUserIds = getTable('sql-05', language, 1).rows.map(([, userId]) => userId);
     const expectedNames = getTable('sql-05', language, 0)
       .rows.filter(([id]) => !orderUserIds.includes(id))
@@ -47,7 +47,7 @@ describe.each(LANGUAGES)('sql answer keys (%s)', language => {
     expect(matchingChoices).toEqual([getKeyText('sql-05', language)]);
   });
 
-  test('sql-06 shows the pivot table that its query returns', async () => {
+  test('sql-06: the key shows the pivot table that the query returns', async () => {
     const { columns, rows } = await runFigureQuery('sql-06');
     const keyCells = getKeyText('sql-06', language)
       .split('\n')

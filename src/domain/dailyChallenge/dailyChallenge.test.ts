@@ -70,12 +70,12 @@ describe('createDailyChallenge', () => {
 });
 
 describe('recordChallengeAnswer', () => {
-  it('leaves the day open after four answers', () => {
+  it('leaves the challenge incomplete after four answers', () => {
     const { dailyChallenge, streak } = recordAnswers(QUESTION_IDS.slice(0, 4));
     expect([dailyChallenge.completed, streak.current]).toEqual([false, 0]);
   });
 
-  it('completes the day with the fifth answer', () => {
+  it('completes the challenge with the fifth answer', () => {
     expect(recordAnswers(QUESTION_IDS)).toMatchObject({
       dailyChallenge: { completed: true },
       streak: { current: 1, lastCompletedDate: '2027-01-10' },
@@ -83,8 +83,10 @@ describe('recordChallengeAnswer', () => {
     });
   });
 
-  it('ignores a repeated answer and a question outside the set', () => {
-    const { dailyChallenge } = recordAnswers(['sql-01', 'sql-01', 'security-01']);
-    expect(dailyChallenge.answeredIds).toEqual(['sql-01']);
+  it.each([
+    ['a repeated answer', 'sql-01'],
+    ['a question outside the challenge', 'security-01'],
+  ])('ignores %s', (_name, questionId) => {
+    expect(recordAnswers(['sql-01', questionId]).dailyChallenge.answeredIds).toEqual(['sql-01']);
   });
 });

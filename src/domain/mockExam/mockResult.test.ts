@@ -67,8 +67,14 @@ describe('after a content update', () => {
   });
 });
 
-it('lists all 50 questions and six topics for an all-blank exam', () => {
-  const { missedItems, reviewTopics } = getMockResult(buildMockAttempt(), questionBank);
+describe('with every question blank', () => {
+  const result = getMockResult(buildMockAttempt(), questionBank);
 
-  expect([missedItems.length, reviewTopics.length]).toEqual([50, 6]);
+  it('lists all 50 questions as missed', () => {
+    expect(result.missedItems).toHaveLength(50);
+  });
+
+  it('lists only six topics to review', () => {
+    expect(result.reviewTopics).toHaveLength(6);
+  });
 });

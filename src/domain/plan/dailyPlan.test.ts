@@ -149,6 +149,10 @@ describe('getDailyPlan with an exam date', () => {
 });
 
 describe('getDailyPlan with an exam in 10 days, 155 unseen questions and a new limit of 10', () => {
+  function buildFixedSettings() {
+    return buildExamSettings(10, getPlan(buildExamSettings(10)).paceWarning.fix);
+  }
+
   it('warns that 55 questions stay unseen and offers a limit of 16', () => {
     expect(getPlan(buildExamSettings(10)).paceWarning).toEqual({
       currentPace: 10,
@@ -158,9 +162,11 @@ describe('getDailyPlan with an exam in 10 days, 155 unseen questions and a new l
     });
   });
 
+  it('no longer warns once the fix is saved', () => {
+    expect(getPlan(buildFixedSettings()).paceWarning).toBeNull();
+  });
+
   it('covers every question before the exam once the fix is saved', () => {
-    const settings = buildExamSettings(10, getPlan(buildExamSettings(10)).paceWarning.fix);
-    expect(getPlan(settings).paceWarning).toBeNull();
-    expect(countUnseenOnExamDate(settings, 10)).toBe(0);
+    expect(countUnseenOnExamDate(buildFixedSettings(), 10)).toBe(0);
   });
 });

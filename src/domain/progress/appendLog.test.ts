@@ -1,6 +1,10 @@
 import { addAnswer, buildProgress } from '../../../test/builders';
 import { parseLocalTime } from '../../../test/time';
 
+function buildTwoAnswers() {
+  return addAnswer(addAnswer(buildProgress(), 'sql-01'), 'sql-02', { correct: false });
+}
+
 describe('appendLog', () => {
   it('totals answers by local date', () => {
     const progress = [
@@ -18,12 +22,14 @@ describe('appendLog', () => {
     });
   });
 
-  it('records results by question and by topic, oldest first', () => {
-    const progress = addAnswer(addAnswer(buildProgress(), 'sql-01'), 'sql-02', { correct: false });
-    expect(progress.topicResults).toEqual({
+  it('records results by topic, oldest first', () => {
+    expect(buildTwoAnswers().topicResults).toEqual({
       sql: { attemptCount: 2, recentResults: [true, false] },
     });
-    expect(progress.questionResults).toEqual({
+  });
+
+  it('records results by question', () => {
+    expect(buildTwoAnswers().questionResults).toEqual({
       'sql-01': { attemptCount: 1, recentResults: [true] },
       'sql-02': { attemptCount: 1, recentResults: [false] },
     });

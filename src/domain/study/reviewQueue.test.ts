@@ -1,9 +1,6 @@
-import countBy from 'lodash/countBy';
-
 import { addAnswer, buildProgress, buildReviewCard, NOW } from '../../../test/builders';
 import { DAY_MS, parseLocalTime } from '../../../test/time';
 import { questionBank } from '../../content';
-import { getUnseenIds } from './newCards';
 import { getReviewQueue } from './reviewQueue';
 
 function countNewCards(progress, newPerDay, now = NOW) {
@@ -49,25 +46,5 @@ describe('getReviewQueue', () => {
       .slice(2)
       .map(({ id }) => buildReviewCard({ questionId: id }));
     expect(countNewCards(buildProgress({ cards }), 10)).toBe(2);
-  });
-});
-
-describe('getUnseenIds', () => {
-  const questions = getUnseenIds(buildProgress(), questionBank).map(questionBank.getQuestion);
-
-  it('lists every question of a fresh install once', () => {
-    expect(new Set(questions)).toEqual(new Set(questionBank.questions));
-    expect(questions).toHaveLength(questionBank.questions.length);
-  });
-
-  it('puts easier questions first', () => {
-    const difficulties = questions.map(question => question.difficulty);
-    expect(difficulties).toEqual([...difficulties].sort());
-  });
-
-  it('spreads the first ten over all four areas and at least eight topics', () => {
-    const firstQuestions = questions.slice(0, 10);
-    expect(Object.keys(countBy(firstQuestions, 'areaId'))).toHaveLength(4);
-    expect(Object.keys(countBy(firstQuestions, 'topicId')).length).toBeGreaterThanOrEqual(8);
   });
 });

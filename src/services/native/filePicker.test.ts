@@ -1,13 +1,23 @@
-// The library's mock of its native module. Its package exports no path to it.
-import '../../../node_modules/@react-native-documents/picker/jest/build/jest/setup';
-import { NativeDocumentPicker } from '../../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker';
+import { TurboModuleRegistry } from 'react-native';
+
 import { filePicker } from './filePicker';
 
-const nativePicker = jest.mocked(NativeDocumentPicker);
+// The library exports no path to its mock, so its JavaScript runs over a fake native module.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () =>
+  jest
+    .requireActual('../../../test/turboModuleRegistry')
+    .createRegistry('RNDocumentPicker', { pick: jest.fn(), keepLocalCopy: jest.fn() }),
+);
+
+const nativePicker = TurboModuleRegistry.getEnforcing('RNDocumentPicker');
 const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
 beforeEach(() => {
   jest.clearAllMocks();
+  nativePicker.pick.mockResolvedValue([{ uri: 'content://provider/1', size: 1234 }]);
+  nativePicker.keepLocalCopy.mockImplementation(async ({ files: [{ fileName }] }) => [
+    { status: 'success', localUri: `file:///mock/uri/${fileName}` },
+  ]);
   fetchSpy.mockResolvedValue(new Response('{"name":"定着"}'));
 });
 

@@ -2,16 +2,12 @@ import { TurboModuleRegistry } from 'react-native';
 
 import { sharing } from './sharing';
 
-// The library ships no mock, so its JavaScript runs over a stand-in for its native module.
-jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
-  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
-  const shareModule = { getConstants: () => ({}), open: jest.fn() };
-  return {
-    ...registry,
-    getEnforcing: (name: string) =>
-      name === 'RNShare' ? shareModule : registry.getEnforcing(name),
-  };
-});
+// The library ships no mock, so its JavaScript runs over a fake native module.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () =>
+  jest
+    .requireActual('../../../test/turboModuleRegistry')
+    .createRegistry('RNShare', { getConstants: () => ({}), open: jest.fn() }),
+);
 
 const nativeShare = TurboModuleRegistry.getEnforcing<{ open: jest.Mock }>('RNShare');
 
@@ -36,11 +32,13 @@ it('shares a file as a named UTF-8 data URL from internal storage', async () => 
   });
 });
 
-it('resolves when the sheet is dismissed', async () => {
+it.each([
+  ['shareText', 'text'],
+  ['shareFile', { name: 'a.json', text: '{}' }],
+])('resolves %s when the sheet is dismissed', async (methodName, content) => {
   nativeShare.open.mockResolvedValue({ success: false, message: '' });
 
-  await expect(sharing.shareText('text')).resolves.toBeUndefined();
-  await expect(sharing.shareFile({ name: 'a.json', text: '{}' })).resolves.toBeUndefined();
+  await expect(sharing[methodName](content)).resolves.toBeUndefined();
 });
 
 it('rejects when the sheet cannot open', async () => {

@@ -109,7 +109,16 @@ describe('Android dialog', () => {
     await waitFor(() => expect(props.onCancel).toHaveBeenCalledTimes(1));
   });
 
-  it('stays open across a render and calls the latest callback', async () => {
+  it('opens only once across a rerender', () => {
+    mockAndroidDialogDismissal();
+
+    render(<TimePickerDialog {...buildProps()} />);
+    screen.rerender(<TimePickerDialog {...buildProps()} />);
+
+    expect(openSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it('calls the onConfirm of the latest render', async () => {
     const latestProps = buildProps();
     mockAndroidDialogDateChange(new Date('2001-01-01T21:15Z'));
 
@@ -117,7 +126,6 @@ describe('Android dialog', () => {
     screen.rerender(<TimePickerDialog {...latestProps} />);
 
     await waitFor(() => expect(latestProps.onConfirm).toHaveBeenCalledWith('21:15'));
-    expect(openSpy).toHaveBeenCalledTimes(1);
   });
 
   it('closes the dialog on unmount', () => {
