@@ -12,7 +12,7 @@ function hasGlyph(fontPath: string, codePoint: number): boolean {
   return openCachedFont(fontPath).hasGlyphForCodePoint(codePoint);
 }
 
-/** The Japanese font decides: it draws every character that is not in a latin run. */
+/** Checks only the Japanese font: it draws every character that is not in a latin run. */
 function describeMissingGlyphs(text: string): string[] {
   return uniq([...text.replaceAll('\n', '')]).flatMap(character => {
     const codePoint = character.codePointAt(0) ?? 0;

@@ -9,11 +9,11 @@ import {
   FONT_DIRECTORY,
   getBundledPath,
   getSourcePath,
+  LICENSE_DIRECTORY,
   openFont,
 } from './bundledFonts';
 import { getSubsetCharacters } from './subsetCharacters';
 
-const LICENSE_DIRECTORY = path.resolve(FONT_DIRECTORY, '../licenses');
 const TEXT_DIRECTORIES = ['content', 'i18n'].map(name =>
   path.resolve(__dirname, '../../src', name),
 );

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { create as parseFont, type Font } from 'fontkit';
 
 export const FONT_DIRECTORY = path.resolve(__dirname, '../../assets/fonts');
+export const LICENSE_DIRECTORY = path.resolve(__dirname, '../../assets/licenses');
 
 export interface BundledFont {
   /** Also the file name: Android selects a font by file name, and iOS by PostScript name. */

@@ -1,7 +1,7 @@
 // Writes the notices of the fonts and of every package in the phone bundles. Run it from the
 // project root after a change of dependencies: `npm run licenses`.
 
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
@@ -10,18 +10,16 @@ import uniq from 'lodash/uniq';
 import uniqWith from 'lodash/uniqWith';
 
 import { dependencies } from '../../package.json';
-import { checkBundle } from '../native/checkBundle';
-import { OUTPUT_DIRECTORY, type Platform, PLATFORMS } from '../native/commands';
+import { LICENSE_DIRECTORY } from '../fonts/bundledFonts';
+import { buildBundle } from '../native/buildBundle';
+import { type Platform, PLATFORMS } from '../native/commands';
 import { getPackageDirectory, readFontNotices, readPackageNotice } from './notices';
 
 const OUTPUT_PATH = 'src/screens/Settings/LicensesScreen/licenseNotices.json';
 
 /** The dependency tree would also list build tools; the source map lists only what ships. */
 function listBundledPackages(platform: Platform): string[] {
-  checkBundle(platform);
-  const sourceMap = readFileSync(`${OUTPUT_DIRECTORY}/${platform}.bundle.map`, 'utf8');
-  const { sources }: { sources: string[] } = JSON.parse(sourceMap);
-  return compact(sources.map(getPackageDirectory));
+  return compact(buildBundle(platform).sources.map(getPackageDirectory));
 }
 
 const packageDirectories = uniq([
@@ -30,7 +28,7 @@ const packageDirectories = uniq([
   ...PLATFORMS.flatMap(listBundledPackages),
 ]);
 const libraries = sortBy(uniqWith(packageDirectories.map(readPackageNotice), isEqual), 'name');
-const fonts = readFontNotices('assets/licenses');
+const fonts = readFontNotices(LICENSE_DIRECTORY);
 
 writeFileSync(OUTPUT_PATH, `${JSON.stringify({ fonts, libraries }, null, 2)}\n`);
 console.log(`Wrote ${fonts.length} fonts and ${libraries.length} libraries to ${OUTPUT_PATH}.`);

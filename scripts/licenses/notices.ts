@@ -20,9 +20,9 @@ export function unwrapText(text: string): string {
     .trim();
 }
 
-/** Undefined for a `sourcePath` of the app's own. */
+/** `sourcePath` has forward slashes. Returns undefined for a path outside `node_modules`. */
 export function getPackageDirectory(sourcePath: string): string | undefined {
-  return PACKAGE_DIRECTORY.exec(sourcePath.replaceAll(path.sep, '/'))?.[0];
+  return PACKAGE_DIRECTORY.exec(sourcePath)?.[0];
 }
 
 function readNoticeText(directory: string, fileName: string): string {

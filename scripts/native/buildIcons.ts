@@ -42,7 +42,7 @@ async function renderSquareIcon(size: number): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Android 7 launchers apply no mask, so the icon brings its own shape. */
+/** Android 7 launchers apply no mask, so the icon includes its own. */
 async function renderLegacyIcon(size: number): Promise<Sharp> {
   const mask = `<svg width="${size}" height="${size}" viewBox="0 0 48 48"><rect x="2" y="2" width="44" height="44" rx="10"/></svg>`;
   return sharp(await renderSquareIcon(size)).composite([

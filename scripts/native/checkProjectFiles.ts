@@ -3,13 +3,13 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { XMLValidator } from 'fast-xml-parser';
-import plist from 'plist';
-import type { PlistObject } from 'plist';
+import plist, { type PlistObject } from 'plist';
 import xcode from 'xcode';
+
+import { FONT_DIRECTORY } from '../fonts/bundledFonts';
 
 const SOURCE_DIRECTORIES = ['android/app/src', 'ios/Teichaku', 'ios/Teichaku.xcodeproj'];
 const XCODE_PROJECT_PATH = 'ios/Teichaku.xcodeproj/project.pbxproj';
-const FONT_DIRECTORY = 'assets/fonts';
 
 export function checkXmlFiles(): string {
   const xmlPaths = listSourceFiles(/\.(xml|plist|xcprivacy|storyboard|xcscheme)$/);
