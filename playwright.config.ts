@@ -19,10 +19,12 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Asia/Tokyo',
     launchOptions: {
+      // Undefined selects the browser of `npx playwright install chromium`.
       executablePath:
         process.env.CHROMIUM_PATH ??
         which.sync('chromium-browser', { nothrow: true }) ??
-        which.sync('chromium'),
+        which.sync('chromium', { nothrow: true }) ??
+        undefined,
     },
   },
   webServer:

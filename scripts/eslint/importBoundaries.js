@@ -18,6 +18,7 @@ const REACT = {
   message: 'This layer is plain TypeScript.',
 };
 
+/** @param {string[]} layers */
 function forbidLayers(layers) {
   return {
     regex: `^(\\.\\./)+(${layers.join('|')})(/|$)`,
@@ -25,6 +26,10 @@ function forbidLayers(layers) {
   };
 }
 
+/**
+ * @param {string[]} files
+ * @param {{ regex: string, message: string }[]} patterns
+ */
 function restrictImports(files, patterns) {
   return {
     files,

@@ -4,11 +4,11 @@ export class FakeSharing implements Sharing {
   sharedTexts: string[] = [];
   sharedFiles: JsonFile[] = [];
 
-  async shareText(text) {
+  async shareText(text: string) {
     this.sharedTexts.push(text);
   }
 
-  async shareFile(file) {
+  async shareFile(file: JsonFile) {
     this.sharedFiles.push(file);
   }
 }

@@ -1,9 +1,11 @@
 import type { AppLifecycle, LifecycleState } from '../../src/services';
 
-export class FakeLifecycle implements AppLifecycle {
-  private listeners = new Set<(state: LifecycleState) => void>();
+type Listener = (state: LifecycleState) => void;
 
-  subscribe(listener) {
+export class FakeLifecycle implements AppLifecycle {
+  private listeners = new Set<Listener>();
+
+  subscribe(listener: Listener) {
     this.listeners.add(listener);
     return () => {
       this.listeners.delete(listener);

@@ -14,7 +14,7 @@ export class FakeReminders implements Reminders {
     return this.isPermitted;
   }
 
-  async schedule(schedule) {
+  async schedule(schedule: ReminderSchedule) {
     this.pendingSchedule = schedule;
   }
 

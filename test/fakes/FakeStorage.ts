@@ -21,11 +21,11 @@ export class FakeStorage implements Storage {
     this.values = new Map(entries);
   }
 
-  async get(key) {
+  async get(key: string) {
     return this.readValue(key);
   }
 
-  async getMany(keys) {
+  async getMany(keys: string[]) {
     return keys.map(key => this.readValue(key));
   }
 
@@ -33,15 +33,15 @@ export class FakeStorage implements Storage {
     return [...this.getReadableValues().keys()];
   }
 
-  async set(key, value) {
+  async set(key: string, value: string) {
     this.applyWrite(() => this.values.set(key, value));
   }
 
-  async remove(keys) {
+  async remove(keys: string[]) {
     this.applyWrite(() => keys.forEach(key => this.values.delete(key)));
   }
 
-  private readValue(key) {
+  private readValue(key: string) {
     const value = this.getReadableValues().get(key) ?? null;
     if (value !== null && value.length > MAX_READABLE_LENGTH) {
       throw new Error(`Row too big to fit into CursorWindow: key "${key}"`);
@@ -57,10 +57,10 @@ export class FakeStorage implements Storage {
       this.isManifestLost = true;
       throw new Error('Failed to read manifest');
     }
-    return this.losesManifest ? new Map() : this.values;
+    return this.losesManifest ? new Map<string, string>() : this.values;
   }
 
-  private applyWrite(write) {
+  private applyWrite(write: () => void) {
     const isFailing = this.failsWrites || this.writeCount >= this.maxWriteCount;
     if (!isFailing || this.appliesFailedWrites) {
       write();

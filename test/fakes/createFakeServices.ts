@@ -1,3 +1,4 @@
+import type { Services } from '../../src/services';
 import { createSeededRandom } from '../random';
 import { FakeFilePicker, FakeSharing } from './FakeFiles';
 import { FakeLifecycle } from './FakeLifecycle';
@@ -23,5 +24,5 @@ export function createFakeServices({ locale = 'en-US', ...overrides } = {}) {
     errorReportSender: { send: async () => [] },
     TimePicker: FakeTimePicker,
     ...overrides,
-  };
+  } satisfies Services;
 }
