@@ -60,6 +60,6 @@ test.describe('on a small phone', () => {
 
     await pressButton(page, 'Next');
 
-    await expect(page.getByText('New question')).toBeInViewport();
+    await expect(page.getByText('New question', { exact: true })).toBeInViewport();
   });
 });
