@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { PASS_LINE_PERCENT } from '../../domain/mockExam/mockAttempt';
+import { formatPercent } from '../../i18n/formatPercent';
 import { useTheme } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Reveal } from '../atoms/Reveal';
@@ -72,7 +73,7 @@ export function ScoreGauge({
         </Svg>
       </Reveal>
       <AppText variant={textVariant} font="figures" color={textColor}>
-        {percent === null ? '–' : `${percent}%`}
+        {formatPercent(percent)}
       </AppText>
       <AppText
         variant="caption"

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TapGuard } from '../../../components/atoms/TapGuard';
+import { PaceNotice } from '../../../components/organisms/PaceNotice';
 import { TabScreen } from '../../../components/templates/TabScreen';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
 import { selectDailyPlan } from '../../../store/planSelectors';
 import { selectRunningMock, selectSettings } from '../../../store/selectors';
 import { spacing } from '../../../theme';
-import { PaceNotice } from '../../Plan/components/PaceNotice';
 import { ChallengeCard } from './components/ChallengeCard';
 import { DisclaimerBanner } from './components/DisclaimerBanner';
 import { HomeHeader } from './components/HomeHeader';

@@ -16,6 +16,7 @@ import { IconBadge } from '../../../components/atoms/IconBadge';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SectionHeader } from '../../../components/molecules/SectionHeader';
+import { RunningMockStatus } from '../../../components/organisms/RunningMockStatus';
 import { StackScreen } from '../../../components/templates/StackScreen';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -24,7 +25,6 @@ import { startMock } from '../../../store/mockThunks';
 import { selectRunningMock } from '../../../store/selectors';
 import { spacing } from '../../../theme';
 import { IconNote } from '../components/IconNote';
-import { RunningMockStatus } from '../components/RunningMockStatus';
 import { AllocationCard } from './components/AllocationCard';
 import { FormatCard } from './components/FormatCard';
 

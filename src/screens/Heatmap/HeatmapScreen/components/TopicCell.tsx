@@ -7,8 +7,8 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import type { TopicAccuracy } from '../../../../domain/statistics/accuracy';
 import { useLocalize } from '../../../../i18n';
+import { formatPercent } from '../../../../i18n/formatPercent';
 import { radii, useTheme } from '../../../../theme';
-import { formatPercent } from '../formatPercent';
 import { CELL_PADDING } from '../gridLayout';
 
 const METER_HEIGHT = 4;

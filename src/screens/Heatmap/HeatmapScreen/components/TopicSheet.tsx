@@ -12,9 +12,9 @@ import { MIN_BANDED_ATTEMPTS } from '../../../../domain/statistics/accuracy';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
 import { useStartStudy } from '../../../../hooks/useStartStudy';
 import { useLocalize } from '../../../../i18n';
+import { formatPercent } from '../../../../i18n/formatPercent';
 import { selectTopicDetail } from '../../../../store/heatmapSelectors';
 import { radii, spacing, useTheme } from '../../../../theme';
-import { formatPercent } from '../formatPercent';
 import { RecentResults } from './RecentResults';
 
 interface TopicSheetProps {

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { IconBadge } from '../../../../components/atoms/IconBadge';
+import { PlanSentence } from '../../../../components/organisms/PlanSentence';
 import { getStartOfDate } from '../../../../domain/time/localDate';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
 import { selectNextReviewDay } from '../../../../store/progressSelectors';
 import { spacing } from '../../../../theme';
-import { PlanSentence } from '../../../Plan/components/PlanSentence';
 
 function useNextReviewMessage(): string {
   const { t } = useTranslation();

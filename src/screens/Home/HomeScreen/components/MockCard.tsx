@@ -13,6 +13,7 @@ import { Icon } from '../../../../components/atoms/Icon';
 import { IconBadge } from '../../../../components/atoms/IconBadge';
 import { ProgressBar } from '../../../../components/atoms/ProgressBar';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import { RunningMockStatus } from '../../../../components/organisms/RunningMockStatus';
 import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
 import type { MockScore } from '../../../../domain/mockExam/mockScore';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
@@ -20,7 +21,6 @@ import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { selectLatestMock } from '../../../../store/mockSelectors';
 import { selectRunningMock } from '../../../../store/selectors';
 import { spacing } from '../../../../theme';
-import { RunningMockStatus } from '../../../MockExam/components/RunningMockStatus';
 
 function formatScore(score: MockScore | undefined, t: TFunction): string {
   return score === undefined

@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlanNotice } from '../../../Plan/components/PlanNotice';
+import { PlanNotice } from '../../../../components/molecules/PlanNotice';
 
 export function PastExamNotice(): ReactElement {
   const { t } = useTranslation();

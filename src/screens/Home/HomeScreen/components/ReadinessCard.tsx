@@ -10,7 +10,9 @@ import { Card } from '../../../../components/atoms/Card';
 import { Chip } from '../../../../components/atoms/Chip';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import { PendingReadiness } from '../../../../components/molecules/PendingReadiness';
 import { ScoreGauge } from '../../../../components/molecules/ScoreGauge';
+import { ReadinessMethodLink } from '../../../../components/organisms/ReadinessMethodLink';
 import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
 import type { Topic } from '../../../../domain/questions/question';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
@@ -19,8 +21,6 @@ import { useStartStudy } from '../../../../hooks/useStartStudy';
 import { useLocalize } from '../../../../i18n';
 import { selectReadiness } from '../../../../store/planSelectors';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../../../theme';
-import { PendingReadiness } from '../../../Plan/components/PendingReadiness';
-import { ReadinessMethodLink } from '../../../Plan/components/ReadinessMethodLink';
 
 function formatPassLineGap(percent: number, t: TFunction): string {
   const gap = percent - PASS_LINE_PERCENT;

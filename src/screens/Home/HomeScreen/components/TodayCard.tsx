@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
+import { PlanSentence } from '../../../../components/organisms/PlanSentence';
+import { PracticeButton } from '../../../../components/organisms/PracticeButton';
+import { ReviewButton } from '../../../../components/organisms/ReviewButton';
 import type { PlanAction } from '../../../../domain/plan/dailyPlan';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
-import { PlanSentence } from '../../../Plan/components/PlanSentence';
-import { PracticeButton } from '../../../Plan/components/PracticeButton';
-import { ReviewButton } from '../../../Plan/components/ReviewButton';
 import { DoneSummary } from './DoneSummary';
 import { ExtraStudyButton } from './ExtraStudyButton';
 import { ReviewCounts } from './ReviewCounts';

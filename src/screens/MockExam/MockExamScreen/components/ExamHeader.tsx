@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { IconButton } from '../../../../components/atoms/IconButton';
+import { Countdown } from '../../../../components/organisms/Countdown';
 import { countMockItems, type RunningMock } from '../../../../domain/mockExam/mockAttempt';
 import { useChangeAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { contentColumn, spacing } from '../../../../theme';
-import { Countdown } from '../../components/Countdown';
 
 /** With large text it leaves the counts to the navigator, to keep room for the question. */
 export function ExamHeader({ mock }: { mock: RunningMock }): ReactElement {

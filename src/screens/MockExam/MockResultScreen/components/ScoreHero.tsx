@@ -11,8 +11,8 @@ import { ScoreGauge } from '../../../../components/molecules/ScoreGauge';
 import type { MockResult } from '../../../../domain/mockExam/mockResult';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
+import { formatDuration } from '../../../../i18n/formatDuration';
 import { contentColumn, createThemedStyles, spacing } from '../../../../theme';
-import { formatDuration } from '../../formatDuration';
 import { formatFraction, formatPointGap, formatQuestionGap } from '../resultText';
 
 const TAG_COLORS = { color: 'onNavy', background: 'navyControl' } as const;

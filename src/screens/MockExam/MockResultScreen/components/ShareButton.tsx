@@ -9,8 +9,8 @@ import type { MockResult } from '../../../../domain/mockExam/mockResult';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useServices } from '../../../../hooks/useServices';
 import { useFormatDate } from '../../../../i18n';
+import { formatDuration } from '../../../../i18n/formatDuration';
 import { reportError } from '../../../../store/errorThunks';
-import { formatDuration } from '../../formatDuration';
 import { useAreaName } from '../hooks/useAreaName';
 import { formatFraction, formatPointGap } from '../resultText';
 

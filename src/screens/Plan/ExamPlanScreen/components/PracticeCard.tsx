@@ -6,13 +6,13 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { Stepper } from '../../../../components/molecules/Stepper';
+import { PracticeButton } from '../../../../components/organisms/PracticeButton';
 import type { DailyPlan } from '../../../../domain/plan/dailyPlan';
 import { DAILY_GOAL_RANGE } from '../../../../domain/settings/settings';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useAppStore';
 import { selectSettings } from '../../../../store/selectors';
 import { preferencesChanged } from '../../../../store/settingsSlice';
 import { spacing } from '../../../../theme';
-import { PracticeButton } from '../../components/PracticeButton';
 
 const DAILY_GOAL_STEP = 5;
 

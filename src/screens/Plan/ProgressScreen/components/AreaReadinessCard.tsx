@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { PassLineRow } from '../../../../components/molecules/PassLineRow';
+import { PendingReadiness } from '../../../../components/molecules/PendingReadiness';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
+import { ReadinessMethodLink } from '../../../../components/organisms/ReadinessMethodLink';
 import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
 import type { AreaReadiness } from '../../../../domain/plan/readiness';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
 import { useLocalize } from '../../../../i18n';
 import { selectReadiness } from '../../../../store/planSelectors';
 import { spacing } from '../../../../theme';
-import { PendingReadiness } from '../../components/PendingReadiness';
-import { ReadinessMethodLink } from '../../components/ReadinessMethodLink';
 
 function AreaRow({ area, percent }: AreaReadiness): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { RunningMock } from '../../../domain/mockExam/mockAttempt';
-import { getElapsedMs } from '../../../domain/mockExam/mockClock';
-import { useServices } from '../../../hooks/useServices';
+import type { RunningMock } from '../domain/mockExam/mockAttempt';
+import { getElapsedMs } from '../domain/mockExam/mockClock';
+import { useServices } from './useServices';
 
 const TICK_MS = 1000;
 

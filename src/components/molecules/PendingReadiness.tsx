@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { ProgressBar } from '../../../components/atoms/ProgressBar';
-import { MIN_SEEN_FOR_READINESS } from '../../../domain/plan/readiness';
-import { toPercent } from '../../../domain/statistics/accuracy';
+import { MIN_SEEN_FOR_READINESS } from '../../domain/plan/readiness';
+import { toPercent } from '../../domain/statistics/accuracy';
+import { AppText } from '../atoms/AppText';
+import { ProgressBar } from '../atoms/ProgressBar';
 
 /** How many more questions the estimate needs. */
 export function PendingReadiness({ seenCount }: { seenCount: number }): ReactElement {

@@ -6,18 +6,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Icon, type LucideIcon } from '../../../components/atoms/Icon';
-import type { RunningMock } from '../../../domain/mockExam/mockAttempt';
-import {
-  getRemainingSec,
-  getTimerLevel,
-  type TimerLevel,
-} from '../../../domain/mockExam/mockClock';
-import { useServices } from '../../../hooks/useServices';
-import { type ColorName, radii, spacing, useTheme } from '../../../theme';
-import { formatDuration, splitDuration } from '../formatDuration';
-import { useMockTicks } from '../hooks/useMockTicks';
+import type { RunningMock } from '../../domain/mockExam/mockAttempt';
+import { getRemainingSec, getTimerLevel, type TimerLevel } from '../../domain/mockExam/mockClock';
+import { useMockTicks } from '../../hooks/useMockTicks';
+import { useServices } from '../../hooks/useServices';
+import { formatDuration, splitDuration } from '../../i18n/formatDuration';
+import { type ColorName, radii, spacing, useTheme } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Icon, type LucideIcon } from '../atoms/Icon';
 
 interface PillAppearance {
   icon: LucideIcon;

@@ -6,14 +6,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Icon } from '../../../components/atoms/Icon';
-import { IconBadge } from '../../../components/atoms/IconBadge';
-import { Touchable } from '../../../components/atoms/Touchable';
-import { BottomSheet } from '../../../components/organisms/BottomSheet';
-import { questionBank } from '../../../content';
-import { PASS_LINE_PERCENT } from '../../../domain/mockExam/mockAttempt';
-import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme';
+import { questionBank } from '../../content';
+import { PASS_LINE_PERCENT } from '../../domain/mockExam/mockAttempt';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Icon } from '../atoms/Icon';
+import { IconBadge } from '../atoms/IconBadge';
+import { Touchable } from '../atoms/Touchable';
+import { BottomSheet } from './BottomSheet';
 
 const FACTORS = [
   { id: 'seen', icon: Brain },

@@ -2,8 +2,8 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/atoms/Button';
-import { useStartStudy } from '../../../hooks/useStartStudy';
+import { useStartStudy } from '../../hooks/useStartStudy';
+import { Button } from '../atoms/Button';
 
 interface ReviewButtonProps {
   /** The compact form for a navy card that has another primary action. */

@@ -3,12 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../../../components/organisms/Toast';
-import type { PaceSettings, PaceWarning } from '../../../domain/plan/pace';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { selectSettings } from '../../../store/selectors';
-import { preferencesChanged } from '../../../store/settingsSlice';
-import { PlanNotice } from './PlanNotice';
+import type { PaceSettings, PaceWarning } from '../../domain/plan/pace';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { selectSettings } from '../../store/selectors';
+import { preferencesChanged } from '../../store/settingsSlice';
+import { PlanNotice } from '../molecules/PlanNotice';
+import { useShowToast } from './Toast';
 
 function formatOutlook({ fix, uncoveredCountAfterFix }: PaceWarning, t: TFunction): string {
   if (fix === null) {

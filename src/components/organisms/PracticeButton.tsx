@@ -2,10 +2,10 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonVariant } from '../../../components/atoms/Button';
-import { useAppStore } from '../../../hooks/useAppStore';
-import { useStartStudy } from '../../../hooks/useStartStudy';
-import { selectExamPracticeIds } from '../../../store/planSelectors';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useStartStudy } from '../../hooks/useStartStudy';
+import { selectExamPracticeIds } from '../../store/planSelectors';
+import { Button, type ButtonVariant } from '../atoms/Button';
 
 /** Starts exam-day practice. It needs an exam date that has not passed. */
 export function PracticeButton({ variant }: { variant: ButtonVariant }): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { countMockItems, type RunningMock } from '../../../domain/mockExam/mockAttempt';
-import { spacing } from '../../../theme';
+import { countMockItems, type RunningMock } from '../../domain/mockExam/mockAttempt';
+import { spacing } from '../../theme';
+import { AppText } from '../atoms/AppText';
 import { Countdown } from './Countdown';
 
 /** The answered count and the time left, outside the exam screen. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
-import { Button } from '../../../components/atoms/Button';
-import { Icon, type LucideIcon } from '../../../components/atoms/Icon';
-import { useChangeAnnouncement } from '../../../hooks/useAnnouncement';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { AppText } from '../atoms/AppText';
+import { Button } from '../atoms/Button';
+import { Icon, type LucideIcon } from '../atoms/Icon';
 
 interface PlanNoticeProps {
   icon: LucideIcon;

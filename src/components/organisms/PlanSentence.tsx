@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, type AppTextProps } from '../../../components/atoms/AppText';
-import type { DailyPlan } from '../../../domain/plan/dailyPlan';
-import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
-import { selectDailyPlan } from '../../../store/planSelectors';
+import type { DailyPlan } from '../../domain/plan/dailyPlan';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { selectDailyPlan } from '../../store/planSelectors';
+import { AppText, type AppTextProps } from '../atoms/AppText';
 
 function formatPlan({ action, estimatedMinutes: minutes }: DailyPlan, t: TFunction): string {
   switch (action.kind) {

@@ -1,4 +1,4 @@
-/** A dash stands for a topic without attempts. */
+/** A null `percent` gives a dash. */
 export function formatPercent(percent: number | null): string {
   return percent === null ? '–' : `${percent}%`;
 }
