@@ -1,11 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useEffect } from 'react';
 
 import { clockTicked } from '../store/clockSlice';
 import { useAppDispatch } from './useAppStore';
 import { useLifecycle } from './useLifecycle';
 import { useServices } from './useServices';
-
-const MINUTE_MS = 60_000;
 
 /** Updates the store's clock on every full minute, midnight included, and on foreground. */
 export function useClockSync(): void {
@@ -22,7 +21,7 @@ export function useClockSync(): void {
     let timeout: ReturnType<typeof setTimeout>;
     const tick = (): void => {
       syncClock();
-      timeout = setTimeout(tick, MINUTE_MS - (clock.now() % MINUTE_MS));
+      timeout = setTimeout(tick, millisecondsInMinute - (clock.now() % millisecondsInMinute));
     };
     tick();
     return () => clearTimeout(timeout);

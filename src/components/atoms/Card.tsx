@@ -8,6 +8,11 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[useStyles().card, style]} />;
 }
 
+/** The card that leads a screen. Its content takes the `onNavy` colours. */
+export function NavyCard({ style, ...viewProps }: ViewProps): ReactElement {
+  return <View {...viewProps} style={[useStyles().navyCard, style]} />;
+}
+
 export function TouchableCard({ style, ...touchableProps }: TouchableProps): ReactElement {
   return <Touchable {...touchableProps} style={[useStyles().card, style]} />;
 }
@@ -20,5 +25,11 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  navyCard: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primary,
   },
 }));

@@ -1,11 +1,12 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
+import { NavyCard } from '../atoms/Card';
 import type { LucideIcon } from '../atoms/Icon';
 import { IconBadge } from '../atoms/IconBadge';
 
@@ -25,10 +26,9 @@ export function ActionCard({
   actionLabel,
   onActionPress,
 }: ActionCardProps): ReactElement {
-  const styles = useStyles();
   const hasRoomForIcons = !useIsLargeText();
   return (
-    <View style={styles.card}>
+    <NavyCard>
       <View style={styles.summary}>
         {hasRoomForIcons && <IconBadge icon={icon} color="accent" background="navyControl" />}
         <View style={styles.texts}>
@@ -46,17 +46,11 @@ export function ActionCard({
         label={actionLabel}
         onPress={onActionPress}
       />
-    </View>
+    </NavyCard>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-    backgroundColor: colors.primary,
-  },
+const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-}));
+});

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
-import { IconButton } from '../atoms/IconButton';
+import { BackButton } from './BackButton';
 
 interface ScreenHeaderProps {
   title: string;
@@ -17,16 +14,9 @@ interface ScreenHeaderProps {
 
 /** The back button and title of a stack screen. */
 export function ScreenHeader({ title, action, color = 'text' }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon={ChevronLeft}
-        color={color}
-        aria-label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton color={color} />
       <AppText role="heading" variant="stem" color={color} centered style={styles.title}>
         {title}
       </AppText>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomGap } from '../../hooks/useBottomInsets';
 import { contentColumn, createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
@@ -27,14 +28,15 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomGap();
   return (
     <ModalLayer
       aria-label={title}
       onDismiss={onDismiss}
       style={[styles.layer, { paddingTop: top + spacing.xl }]}
     >
-      <Reveal style={[styles.sheet, { paddingBottom: Math.max(bottom, spacing.lg) }]}>
+      <Reveal style={[styles.sheet, { paddingBottom }]}>
         <View style={styles.header}>
           <AppText role="heading" variant="heading" style={styles.title}>
             {title}

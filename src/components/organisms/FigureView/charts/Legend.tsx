@@ -5,7 +5,7 @@ import Svg, { G } from 'react-native-svg';
 import type { CategoryChartFigure } from '../../../../domain/questions/figure';
 import { useLocalize } from '../../../../i18n';
 import { spacing } from '../../../../theme';
-import { AppText } from '../../../atoms/AppText';
+import { LegendItem } from '../../../molecules/LegendItem';
 import { Bar, Marker, SeriesLine } from './seriesMarks';
 
 const SWATCH_HEIGHT = 16;
@@ -41,12 +41,9 @@ export function Legend({ figure }: { figure: CategoryChartFigure }): ReactElemen
   return (
     <View style={styles.legend}>
       {figure.series.map(({ name = '' }, index) => (
-        <View key={index} style={styles.item}>
+        <LegendItem key={index} label={localize(name)} color="text">
           <Swatch type={figure.type} seriesIndex={index} />
-          <AppText variant="caption" style={styles.name}>
-            {localize(name)}
-          </AppText>
-        </View>
+        </LegendItem>
       ))}
     </View>
   );
@@ -61,6 +58,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     marginTop: spacing.xs,
   },
-  item: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
 });

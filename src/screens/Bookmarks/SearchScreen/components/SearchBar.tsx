@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -8,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { TextField } from '../../../../components/atoms/TextField';
+import { BackButton } from '../../../../components/molecules/BackButton';
 import { contentColumn, spacing } from '../../../../theme';
 
 interface SearchBarProps {
@@ -18,14 +17,9 @@ interface SearchBarProps {
 /** The field takes the position of a title, which leaves more rows above the keyboard. */
 export function SearchBar({ query, onQueryChange }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon={ChevronLeft}
-        aria-label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton />
       <View style={styles.field}>
         <TextField
           icon={Search}

@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
-import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/atoms/Button';
+import { DrillTopicButton } from '../../../../components/organisms/DrillTopicButton';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
 import { useStartStudy } from '../../../../hooks/useStartStudy';
-import { useLocalize } from '../../../../i18n';
 import { selectCurrentChallenge } from '../../../../store/challengeSelectors';
 import { selectReadiness } from '../../../../store/planSelectors';
 
 /** The most useful action after today's plan: the open challenge, a drill, or else a mock exam. */
 export function ExtraStudyButton(): ReactElement {
   const { t } = useTranslation();
-  const localize = useLocalize();
   const navigation = useNavigation();
   const startStudy = useStartStudy();
   const challenge = useFocusedSelector(selectCurrentChallenge);
@@ -31,14 +29,7 @@ export function ExtraStudyButton(): ReactElement {
     );
   }
   if (topic !== null) {
-    return (
-      <Button
-        variant="accent"
-        icon={Target}
-        label={t('study.caughtUp.drillTopic', { topic: localize(topic.name) })}
-        onPress={() => startStudy({ kind: 'topic', topicId: topic.id })}
-      />
-    );
+    return <DrillTopicButton topic={topic} />;
   }
   return (
     <Button

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
+import { NavyCard } from '../../../../components/atoms/Card';
 import { PlanSentence } from '../../../../components/organisms/PlanSentence';
 import { PracticeButton } from '../../../../components/organisms/PracticeButton';
 import { ReviewButton } from '../../../../components/organisms/ReviewButton';
 import type { PlanAction } from '../../../../domain/plan/dailyPlan';
-import { createThemedStyles, radii, spacing } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { DoneSummary } from './DoneSummary';
 import { ExtraStudyButton } from './ExtraStudyButton';
 import { ReviewCounts } from './ReviewCounts';
 
 function SecondaryReview(): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.secondaryReview}>
       <ReviewCounts compact />
@@ -25,21 +25,20 @@ function SecondaryReview(): ReactElement {
 /** The one next action. The review stays reachable when the plan recommends something else. */
 export function TodayCard({ action }: { action: PlanAction }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   switch (action.kind) {
     case 'review':
       return (
-        <View style={styles.card}>
+        <NavyCard>
           <View style={styles.texts}>
             <PlanSentence role="heading" variant="note" color="onNavySecondary" />
             <ReviewCounts />
           </View>
           <ReviewButton testID="start-review" />
-        </View>
+        </NavyCard>
       );
     case 'examPractice':
       return (
-        <View style={styles.card}>
+        <NavyCard>
           <View style={styles.texts}>
             <AppText role="heading" variant="note" color="onNavySecondary">
               {t('plan.todayTitle')}
@@ -48,26 +47,20 @@ export function TodayCard({ action }: { action: PlanAction }): ReactElement {
           </View>
           <PracticeButton variant="accent" />
           <SecondaryReview />
-        </View>
+        </NavyCard>
       );
     case 'done':
       return (
-        <View style={styles.card}>
+        <NavyCard>
           <DoneSummary />
           <ExtraStudyButton />
           <SecondaryReview />
-        </View>
+        </NavyCard>
       );
   }
 }
 
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-    backgroundColor: colors.primary,
-  },
+const styles = StyleSheet.create({
   texts: { gap: spacing.xs },
   secondaryReview: {
     flexDirection: 'row',
@@ -76,4 +69,4 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     rowGap: spacing.sm,
   },
-}));
+});

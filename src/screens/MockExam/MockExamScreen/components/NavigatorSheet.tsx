@@ -1,11 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Touchable } from '../../../../components/atoms/Touchable';
+import { LegendItem } from '../../../../components/molecules/LegendItem';
 import { BottomSheet } from '../../../../components/organisms/BottomSheet';
 import {
   countMockItems,
@@ -18,17 +19,6 @@ const COLUMN_COUNT = 5;
 
 function FlagMark(): ReactElement {
   return <Icon icon={Flag} size={14} color="warning" fill="warningFill" />;
-}
-
-function LegendEntry({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  return (
-    <View style={useStyles().legendEntry}>
-      {children}
-      <AppText variant="caption" color="secondaryText">
-        {label}
-      </AppText>
-    </View>
-  );
 }
 
 interface NavigatorCellProps {
@@ -91,18 +81,18 @@ export function NavigatorSheet({ mock, onSelect, onDismiss }: NavigatorSheetProp
   return (
     <BottomSheet title={t('mock.navigator.title')} onDismiss={onDismiss}>
       <View style={styles.legend}>
-        <LegendEntry label={`${t('mock.states.answered')} ${answeredCount}`}>
+        <LegendItem gap={spacing.xs} label={`${t('mock.states.answered')} ${answeredCount}`}>
           <View style={[styles.swatch, styles.answered]} />
-        </LegendEntry>
-        <LegendEntry label={`${t('mock.states.blank')} ${blankCount}`}>
+        </LegendItem>
+        <LegendItem gap={spacing.xs} label={`${t('mock.states.blank')} ${blankCount}`}>
           <View style={[styles.swatch, styles.blank]} />
-        </LegendEntry>
-        <LegendEntry label={`${t('mock.states.flagged')} ${flaggedCount}`}>
+        </LegendItem>
+        <LegendItem gap={spacing.xs} label={`${t('mock.states.flagged')} ${flaggedCount}`}>
           <FlagMark />
-        </LegendEntry>
-        <LegendEntry label={t('mock.states.current')}>
+        </LegendItem>
+        <LegendItem gap={spacing.xs} label={t('mock.states.current')}>
           <View style={[styles.swatch, styles.current]} />
-        </LegendEntry>
+        </LegendItem>
       </View>
       <View style={styles.grid}>
         {mock.items.map((item, index) => (
@@ -121,7 +111,6 @@ export function NavigatorSheet({ mock, onSelect, onDismiss }: NavigatorSheetProp
 
 const useStyles = createThemedStyles(colors => ({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 14, height: 14, borderRadius: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
   cell: {

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '../../../../components/atoms/AppText';
+import { NavyCard } from '../../../../components/atoms/Card';
+import { LegendItem } from '../../../../components/molecules/LegendItem';
 import { StatRow } from '../../../../components/molecules/StatRow';
 import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import type { MockHistoryEntry } from '../../../../store/mockSelectors';
-import { createThemedStyles, radii, spacing, useTheme } from '../../../../theme';
+import { spacing, useTheme } from '../../../../theme';
 import { PASS_LINE_STROKE, TrendPlot } from './TrendPlot';
 
 /** As many scores as fit side by side on a 320 dp screen. */
@@ -18,7 +20,6 @@ const LEGEND_LINE_WIDTH = 23;
 /** `history` is newest first and not empty. */
 export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
   const pointCount = POINT_COUNTS[useIsLargeText() ? 'largeText' : 'normalText'];
   const recentEntries = history.slice(0, pointCount).reverse();
@@ -28,12 +29,15 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
   });
   return (
     <View style={styles.container}>
-      <View accessible role="img" aria-label={label} style={styles.card}>
+      <NavyCard accessible role="img" aria-label={label} style={styles.card}>
         <View style={styles.header}>
           <AppText variant="label" color="onNavy">
             {t('mock.history.trendTitle')}
           </AppText>
-          <View style={styles.legend}>
+          <LegendItem
+            label={t('mock.passLine', { passLine: PASS_LINE_PERCENT })}
+            color="onNavySecondary"
+          >
             <Svg width={LEGEND_LINE_WIDTH} height={2}>
               <Line
                 {...PASS_LINE_STROKE}
@@ -43,10 +47,7 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
                 stroke={colors.onNavySecondary}
               />
             </Svg>
-            <AppText variant="caption" color="onNavySecondary" style={styles.legendText}>
-              {t('mock.passLine', { passLine: PASS_LINE_PERCENT })}
-            </AppText>
-          </View>
+          </LegendItem>
         </View>
         <TrendPlot scores={recentEntries} />
         <View style={styles.scores}>
@@ -64,7 +65,7 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
             </AppText>
           ))}
         </View>
-      </View>
+      </NavyCard>
       <StatRow
         stats={[
           {
@@ -81,14 +82,9 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  card: {
-    gap: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-    backgroundColor: colors.primary,
-  },
+  card: { gap: spacing.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -96,8 +92,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  legend: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  legendText: { flexShrink: 1 },
   scores: { flexDirection: 'row' },
   score: { flex: 1 },
-}));
+});

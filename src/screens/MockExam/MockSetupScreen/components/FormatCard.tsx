@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
+import { NavyCard } from '../../../../components/atoms/Card';
 import {
   MOCK_DURATION_SEC,
   MOCK_QUESTION_COUNT,
   PASS_LINE_PERCENT,
 } from '../../../../domain/mockExam/mockAttempt';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
-import { createThemedStyles, radii, spacing } from '../../../../theme';
+import { createThemedStyles, spacing } from '../../../../theme';
 import { IconNote } from '../../components/IconNote';
 
 const FACTS = [
@@ -24,7 +25,7 @@ export function FormatCard(): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
-    <View style={styles.card}>
+    <NavyCard>
       <View style={[styles.facts, !isLargeText && styles.factRow]}>
         {FACTS.map(({ key, value, color }) => {
           const unit = t(`mock.setup.facts.${key}`);
@@ -47,17 +48,11 @@ export function FormatCard(): ReactElement {
         })}
       </View>
       <IconNote icon={Info} color="onNavySecondary" text={t('mock.setup.passLineNote')} />
-    </View>
+    </NavyCard>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-    backgroundColor: colors.primary,
-  },
   facts: {
     gap: spacing.sm,
     paddingBottom: spacing.lg,

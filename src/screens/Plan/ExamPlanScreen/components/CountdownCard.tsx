@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Button } from '../../../../components/atoms/Button';
+import { NavyCard } from '../../../../components/atoms/Card';
 import type { ExamCountdown } from '../../../../domain/plan/examDate';
 import { getStartOfDate } from '../../../../domain/time/localDate';
 import { useChangeAnnouncement } from '../../../../hooks/useAnnouncement';
@@ -13,7 +14,6 @@ import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
 import { selectSettings } from '../../../../store/selectors';
 import { preferencesChanged } from '../../../../store/settingsSlice';
-import { createThemedStyles, radii, spacing } from '../../../../theme';
 
 function formatTitle({ examDateState, daysUntilExam }: ExamCountdown, t: TFunction): string {
   return examDateState === 'upcoming' && daysUntilExam !== null
@@ -23,7 +23,6 @@ function formatTitle({ examDateState, daysUntilExam }: ExamCountdown, t: TFuncti
 
 export function CountdownCard({ countdown }: { countdown: ExamCountdown }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const formatDate = useFormatDate();
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
@@ -43,7 +42,7 @@ export function CountdownCard({ countdown }: { countdown: ExamCountdown }): Reac
   };
 
   return (
-    <View style={[styles.card, !isLargeText && styles.row]}>
+    <NavyCard style={!isLargeText && styles.row}>
       <View style={!isLargeText && styles.texts}>
         <AppText role="heading" variant="heading" color="onNavy">
           {title}
@@ -61,17 +60,11 @@ export function CountdownCard({ countdown }: { countdown: ExamCountdown }): Reac
           onPress={() => dispatch(preferencesChanged({ examDate: null }))}
         />
       )}
-    </View>
+    </NavyCard>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.lg,
-    backgroundColor: colors.primary,
-  },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1, gap: 2 },
-}));
+});

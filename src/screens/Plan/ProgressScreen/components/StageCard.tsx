@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
+import { StackedBar } from '../../../../components/atoms/StackedBar';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { questionBank } from '../../../../content';
 import { RETAINED_STABILITY_DAYS, type Stage, STAGES } from '../../../../domain/statistics/stages';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
 import { selectStageCounts } from '../../../../store/progressSelectors';
-import { type ColorName, radii, spacing, useTheme } from '../../../../theme';
+import { type ColorName, spacing, useTheme } from '../../../../theme';
 
 const STAGE_COLORS: Record<Stage, ColorName> = {
   retained: 'accent',
@@ -54,7 +55,6 @@ function StageRow({ stage, count }: { stage: Stage; count: number }): ReactEleme
 
 export function StageCard(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const counts = useFocusedSelector(selectStageCounts);
   return (
     <Card>
@@ -62,17 +62,11 @@ export function StageCard(): ReactElement {
         title={t('progress.stages.title')}
         detail={t('common.questionCount', { count: questionBank.questions.length })}
       />
-      <View aria-hidden style={styles.bar}>
-        {STAGES.filter(stage => counts[stage] > 0).map(stage => (
-          <View
-            key={stage}
-            style={[
-              styles.segment,
-              { flexGrow: counts[stage], backgroundColor: colors[STAGE_COLORS[stage]] },
-            ]}
-          />
-        ))}
-      </View>
+      <StackedBar
+        height={16}
+        gap={2}
+        segments={STAGES.map(stage => ({ count: counts[stage], color: STAGE_COLORS[stage] }))}
+      />
       {STAGES.map(stage => (
         <StageRow key={stage} stage={stage} count={counts[stage]} />
       ))}
@@ -81,8 +75,6 @@ export function StageCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 16, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radii.pill },
-  segment: { minWidth: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   swatch: { width: 14, height: 14, borderRadius: 4 },
   texts: { flex: 1 },

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/atoms/AppText';
 import { Card } from '../../../../components/atoms/Card';
 import { IconBadge } from '../../../../components/atoms/IconBadge';
+import { LegendItem } from '../../../../components/molecules/LegendItem';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { type DailyTotal, getDailyTotal } from '../../../../domain/progress/dailyTotals';
 import { toPercent } from '../../../../domain/statistics/accuracy';
@@ -36,23 +37,6 @@ function formatTotal(total: DailyTotal, t: TFunction): string {
   return challengeCompleted ? t('progress.calendar.withChallenge', { answers }) : answers;
 }
 
-interface LegendItemProps {
-  appearance: Omit<DayMark, 'description'>;
-  label: string;
-}
-
-function LegendItem({ appearance, label }: LegendItemProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.legendItem}>
-      <IconBadge {...appearance} size={24} />
-      <AppText variant="caption" color="secondaryText">
-        {label}
-      </AppText>
-    </View>
-  );
-}
-
 export function StudyCalendarCard({ firstDate }: { firstDate: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -75,8 +59,12 @@ export function StudyCalendarCard({ firstDate }: { firstDate: LocalDate }): Reac
       <View style={styles.section}>
         <SectionHeader title={t('progress.calendar.title')} />
         <View style={styles.legend}>
-          <LegendItem appearance={STUDIED_MARK} label={t('progress.calendar.studied')} />
-          <LegendItem appearance={CHALLENGE_MARK} label={t('progress.calendar.challengeDone')} />
+          <LegendItem gap={6} label={t('progress.calendar.studied')}>
+            <IconBadge {...STUDIED_MARK} size={24} />
+          </LegendItem>
+          <LegendItem gap={6} label={t('progress.calendar.challengeDone')}>
+            <IconBadge {...CHALLENGE_MARK} size={24} />
+          </LegendItem>
         </View>
       </View>
       <MonthCalendar
@@ -101,7 +89,6 @@ const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.xs, paddingHorizontal: 0, paddingBottom: spacing.sm },
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   selectedDay: {
     marginHorizontal: spacing.sm,
     padding: spacing.md,

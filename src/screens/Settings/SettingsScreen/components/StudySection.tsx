@@ -10,17 +10,14 @@ import { MenuGroup } from '../../../../components/molecules/MenuGroup';
 import { ControlRow, LinkRow } from '../../../../components/molecules/MenuRow';
 import { Stepper } from '../../../../components/molecules/Stepper';
 import { DESIRED_RETENTION_RANGE, NEW_PER_DAY_RANGE } from '../../../../domain/settings/settings';
+import { toPercent } from '../../../../domain/statistics/accuracy';
 import { getStartOfDate } from '../../../../domain/time/localDate';
 import { useFormatDate } from '../../../../i18n';
 import { usePreferences } from '../hooks/usePreferences';
 
-function toPercent(fraction: number): number {
-  return Math.round(fraction * 100);
-}
-
 const RETENTION_PERCENT_RANGE = {
-  min: toPercent(DESIRED_RETENTION_RANGE.min),
-  max: toPercent(DESIRED_RETENTION_RANGE.max),
+  min: toPercent(DESIRED_RETENTION_RANGE.min, 1),
+  max: toPercent(DESIRED_RETENTION_RANGE.max, 1),
 };
 
 export function StudySection(): ReactElement {
@@ -29,7 +26,7 @@ export function StudySection(): ReactElement {
   const formatDate = useFormatDate();
   const [{ newPerDay, desiredRetention, examDate, dailyGoal }, updatePreferences] =
     usePreferences();
-  const retentionPercent = toPercent(desiredRetention);
+  const retentionPercent = toPercent(desiredRetention, 1);
   const examDateText =
     examDate === null
       ? t('settings.study.noExamDate')
