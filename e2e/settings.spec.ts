@@ -3,11 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page, test } from '@playwright/test';
 
 import { downloadFile, pickFile, pressRow } from './menuRows';
-import { openPreview, pressButton } from './preview';
-
-async function openSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-}
+import { openPreview, openTab, pressButton } from './preview';
 
 async function exportBackup(page: Page) {
   const filePath = await (await downloadFile(page, 'Export a backup')).path();
@@ -17,7 +13,7 @@ async function exportBackup(page: Page) {
 
 test('export, reset and restore give equal data through a downloaded file', async ({ page }) => {
   await openPreview(page, 'sample');
-  await openSettings(page);
+  await openTab(page, 'Settings');
   const backup = await exportBackup(page);
   expect(backup.data.mockAttempts).toHaveLength(4);
 
@@ -31,14 +27,14 @@ test('export, reset and restore give equal data through a downloaded file', asyn
   await pressButton(page, 'Replace and restore');
   await expect(page.getByText('Backup restored.')).toBeVisible();
   await page.reload();
-  await openSettings(page);
+  await openTab(page, 'Settings');
 
   expect((await exportBackup(page)).data).toEqual(backup.data);
 });
 
 test('a truncated download is refused and changes nothing', async ({ page }) => {
   await openPreview(page, 'sample');
-  await openSettings(page);
+  await openTab(page, 'Settings');
   const backup = await exportBackup(page);
   const buffer = Buffer.from(backup.text.slice(0, 5000));
 

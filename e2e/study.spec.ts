@@ -1,14 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { chooseAnswer, completeQuestion, openPreview, pressButton } from './preview';
+import { chooseAnswer, completeQuestions, openPreview, pressButton } from './preview';
 
 test('shows 7 new after three answers and a reload', async ({ page }) => {
   await openPreview(page);
   await pressButton(page, 'Start review');
 
-  await completeQuestion(page);
-  await completeQuestion(page);
-  await completeQuestion(page);
+  await completeQuestions(page, 3);
   await page.reload();
 
   await expect(page.getByTestId('new-count')).toHaveText('7');

@@ -4,7 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { openPreview } from '../../e2e/preview';
+import { openPreview, setSafeAreaInsets } from '../../e2e/preview';
 import type { Language } from '../../src/domain/questions/language';
 import { getI18n } from '../../src/i18n';
 import { VARIANTS } from './variants';
@@ -54,19 +54,18 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
   expect.soft(seriousViolations, `axe on ${name}`).toEqual([]);
 }
 
-/** Declares a walk through the preview that starts on Home, once for each variant. */
+/** Declares a sequence of steps in the preview that starts on Home, once for each variant. */
 export function defineScene(
   title: string,
   start: 'freshInstall' | 'sampleProgress',
   run: (scene: Scene) => Promise<void>,
 ): void {
-  test(title, async ({ page, context }, { project }) => {
+  test(title, async ({ page }, { project }) => {
     const variant = VARIANTS[project.name];
     if (variant === undefined) {
       throw new RangeError(`No variant for project "${project.name}"`);
     }
-    const devTools = await context.newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await setSafeAreaInsets(page, SAFE_AREA_INSETS);
     const sampleFlag = start === 'sampleProgress' ? '&sample' : '';
     await openPreview(page, `textScale=${variant.textScale}${sampleFlag}`);
     await run({

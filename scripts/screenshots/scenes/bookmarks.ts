@@ -1,8 +1,8 @@
-import { pressButton } from '../../../e2e/preview';
+import { openTab, pressButton } from '../../../e2e/preview';
 import { defineScene } from '../scene';
 
 defineScene('bookmarks and search', 'sampleProgress', async ({ page, t, capture }) => {
-  await page.getByRole('tab', { name: t('common.tabs.Bookmarks') }).click();
+  await openTab(page, t('common.tabs.Bookmarks'));
   await capture('bookmarks');
   await page
     .getByRole('button', { name: t('bookmarks.removeLabel', { stem: '' }) })
@@ -24,7 +24,7 @@ defineScene('bookmarks and search', 'sampleProgress', async ({ page, t, capture 
 });
 
 defineScene('bookmarks when empty', 'freshInstall', async ({ page, t, capture }) => {
-  await page.getByRole('tab', { name: t('common.tabs.Bookmarks') }).click();
+  await openTab(page, t('common.tabs.Bookmarks'));
   await capture('bookmarks-empty');
   await pressButton(page, t('bookmarks.empty.action'));
   await page.getByRole('textbox').fill('quokka');

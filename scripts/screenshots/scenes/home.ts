@@ -1,12 +1,10 @@
-import { completeQuestion, pressButton } from '../../../e2e/preview';
+import { completeQuestions, pressButton } from '../../../e2e/preview';
 import { defineScene } from '../scene';
 
 defineScene('home on a fresh install', 'freshInstall', async ({ page, t, language, capture }) => {
   await capture('home-fresh');
   await pressButton(page, t('home.review.start'));
-  for (let remainingCount = 10; remainingCount > 0; remainingCount -= 1) {
-    await completeQuestion(page, { language });
-  }
+  await completeQuestions(page, 10, { language });
   await pressButton(page, t('common.done'));
   await capture('home-done');
 });

@@ -1,18 +1,9 @@
 import type { Page } from '@playwright/test';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import { PREVIEW_STATE_KEY, type PreviewState } from '../../../dev/previewState';
-import { chooseAnswer, pressButton } from '../../../e2e/preview';
+import { chooseAnswer, pressButton, setPreviewState } from '../../../e2e/preview';
 import { questionBank } from '../../../src/content';
 import { defineScene } from '../scene';
-
-const MINUTE_MS = 60_000;
-
-async function setPreviewState(page: Page, state: Partial<PreviewState>): Promise<void> {
-  await page.evaluate(({ key, json }) => localStorage.setItem(key, json), {
-    key: PREVIEW_STATE_KEY,
-    json: JSON.stringify(state),
-  });
-}
 
 /** Writes the correct answers into the stored running exam when the page next loads. */
 async function storeCorrectAnswers(page: Page): Promise<void> {
@@ -48,7 +39,7 @@ defineScene('mock exam', 'freshInstall', async ({ page, t, language, capture }) 
   await chooseAnswer(page, { language });
   await pressButton(page, t('mock.exam.flag'));
   await capture('mock-question');
-  await setPreviewState(page, { clockOffsetMs: 51 * MINUTE_MS });
+  await setPreviewState(page, { clockOffsetMs: 51 * millisecondsInMinute });
   await pressButton(page, t('mock.navigator.title'));
   await capture('mock-navigator');
   await pressCard(page, t('mock.questionNumber', { number: 50 }));
@@ -63,7 +54,7 @@ defineScene('mock exam', 'freshInstall', async ({ page, t, language, capture }) 
   await capture('home-mock-running');
   await pressCard(page, t('mock.title'));
   await capture('mock-setup-running');
-  await setPreviewState(page, { clockOffsetMs: 60 * MINUTE_MS });
+  await setPreviewState(page, { clockOffsetMs: 60 * millisecondsInMinute });
   await page.getByText(t('mock.result.timedOut')).waitFor();
   await capture('mock-result-timed-out');
 });
@@ -71,7 +62,7 @@ defineScene('mock exam', 'freshInstall', async ({ page, t, language, capture }) 
 defineScene('mock last minute', 'freshInstall', async ({ page, t, capture }) => {
   await pressCard(page, t('mock.title'));
   await pressButton(page, t('mock.setup.start'));
-  await setPreviewState(page, { clockOffsetMs: 59 * MINUTE_MS });
+  await setPreviewState(page, { clockOffsetMs: 59 * millisecondsInMinute });
   await page.getByRole('timer').getByText(/^00:/).waitFor();
   await capture('mock-last-minute');
 });

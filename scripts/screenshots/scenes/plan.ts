@@ -4,7 +4,7 @@ import { defineScene, type Scene } from '../scene';
 const JANUARY_14 = /January 14|1月14日/;
 const JANUARY_8 = /January 8:|1月8日.*：.*%/;
 
-async function relaunchOn({ page }: Scene, date: string): Promise<void> {
+async function relaunchOnDate({ page }: Scene, date: string): Promise<void> {
   await page.clock.setSystemTime(new Date(`${date}T09:00:00+09:00`));
   await page.reload();
 }
@@ -17,10 +17,10 @@ defineScene('exam plan', 'sampleProgress', async scene => {
   await capture('plan-pace-warning');
   await pressButton(page, t('common.back'));
   await capture('home-practice');
-  await relaunchOn(scene, '2027-01-14');
+  await relaunchOnDate(scene, '2027-01-14');
   await pressButton(page, t('home.examChip.today'));
   await capture('plan-exam-today');
-  await relaunchOn(scene, '2027-01-15');
+  await relaunchOnDate(scene, '2027-01-15');
   await capture('home-exam-passed');
   await pressButton(page, t('home.pastExam.action'));
   await capture('plan-exam-passed');

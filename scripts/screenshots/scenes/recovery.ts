@@ -1,10 +1,9 @@
-import { PREVIEW_STATE_KEY } from '../../../dev/previewState';
-import { chooseAnswer, pressButton } from '../../../e2e/preview';
+import { chooseAnswer, pressButton, setPreviewState } from '../../../e2e/preview';
 import { defineScene } from '../scene';
 
 defineScene('failed save', 'freshInstall', async ({ page, t, language, capture }) => {
   await pressButton(page, t('home.review.start'));
-  await page.evaluate(key => localStorage.setItem(key, '{"failsWrites":true}'), PREVIEW_STATE_KEY);
+  await setPreviewState(page, { failsWrites: true });
   await chooseAnswer(page, { language });
   await capture('save-error');
 });

@@ -1,17 +1,9 @@
-import { PREVIEW_STATE_KEY, type PreviewState } from '../../../dev/previewState';
 import { downloadFile, pickFile, pressRow } from '../../../e2e/menuRows';
-import { pressButton } from '../../../e2e/preview';
+import { openTab, pressButton, setPreviewState } from '../../../e2e/preview';
 import { defineScene, type Scene } from '../scene';
 
 async function openSettings({ page, t }: Scene): Promise<void> {
-  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
-}
-
-async function setPreviewState({ page }: Scene, state: Partial<PreviewState>): Promise<void> {
-  await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
-    key: PREVIEW_STATE_KEY,
-    value: JSON.stringify(state),
-  });
+  await openTab(page, t('common.tabs.Settings'));
 }
 
 async function exportBackup({ page, t }: Scene): Promise<string> {
@@ -25,10 +17,10 @@ function pickBackup({ page, t }: Scene, filePath: string): Promise<void> {
 defineScene('settings and reminder', 'freshInstall', async scene => {
   const { page, t, capture } = scene;
   await openSettings(scene);
-  await setPreviewState(scene, { deniesNotifications: true });
+  await setPreviewState(page, { deniesNotifications: true });
   await page.getByRole('switch').click();
   await capture('settings-reminder-denied');
-  await setPreviewState(scene, {});
+  await setPreviewState(page, {});
   await page.getByRole('switch').click();
   await capture('settings');
   await pressRow(page, t('settings.reminder.time'));
@@ -54,10 +46,10 @@ defineScene('settings reset and restore', 'sampleProgress', async scene => {
   const { page, t, capture } = scene;
   await openSettings(scene);
   const backupPath = await exportBackup(scene);
-  await setPreviewState(scene, { failsReads: true });
+  await setPreviewState(page, { failsReads: true });
   await pressRow(page, t('backup.export.title'));
   await capture('settings-export-failed');
-  await setPreviewState(scene, {});
+  await setPreviewState(page, {});
   await pressRow(page, t('settings.reset.title'));
   await capture('settings-reset');
   await page.getByRole('textbox').fill('RESET');
@@ -68,18 +60,18 @@ defineScene('settings reset and restore', 'sampleProgress', async scene => {
   await pressButton(page, t('common.close'));
   await pickBackup(scene, backupPath);
   await capture('settings-restore-confirm');
-  await setPreviewState(scene, { failsWrites: true });
+  await setPreviewState(page, { failsWrites: true });
   await pressButton(page, t('backup.restore.confirm'));
   await capture('settings-restore-failed');
 });
 
-defineScene('settings last resorts', 'sampleProgress', async scene => {
+defineScene('reset and restore after a failed load', 'sampleProgress', async scene => {
   const { page, t, capture } = scene;
   await openSettings(scene);
   const backupPath = await exportBackup(scene);
   await page.evaluate(() => localStorage.setItem('teichaku/progress', '{'));
   await page.reload();
-  await setPreviewState(scene, { failsWrites: true });
+  await setPreviewState(page, { failsWrites: true });
   await pressRow(page, t('settings.reset.title'));
   await page.getByRole('textbox').fill('RESET');
   await pressButton(page, t('settings.reset.confirm'));

@@ -1,4 +1,9 @@
-import { chooseAnswer, completeQuestion, pressButton } from '../../../e2e/preview';
+import {
+  chooseAnswer,
+  completeQuestion,
+  completeQuestions,
+  pressButton,
+} from '../../../e2e/preview';
 import { defineScene } from '../scene';
 
 defineScene('review session', 'freshInstall', async ({ page, t, language, capture }) => {
@@ -13,9 +18,7 @@ defineScene('review session', 'freshInstall', async ({ page, t, language, captur
   await pressButton(page, t('study.doNotKnow'));
   await capture('study-skipped');
   await pressButton(page, t('study.next'));
-  for (let remainingCount = 9; remainingCount > 0; remainingCount -= 1) {
-    await completeQuestion(page, { language });
-  }
+  await completeQuestions(page, 9, { language });
   await capture('study-summary');
   await page.getByRole('button', { name: /: / }).first().click();
   await capture('study-explanation');
@@ -31,9 +34,7 @@ defineScene('daily challenge', 'sampleProgress', async ({ page, t, language, cap
   await pressButton(page, t('study.closeSession'));
   await capture('home-challenge-in-progress');
   await pressButton(page, t('home.challenge.resumeLabel'));
-  for (let remainingCount = 4; remainingCount > 0; remainingCount -= 1) {
-    await completeQuestion(page, { language });
-  }
+  await completeQuestions(page, 4, { language });
   await capture('challenge-complete');
   await pressButton(page, t('common.done'));
   await capture('home-challenge-done');
