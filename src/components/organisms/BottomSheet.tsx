@@ -2,9 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomGap } from '../../hooks/useBottomInsets';
+import { useWindowInsets } from '../../hooks/useWindowInsets';
 import { contentColumn, createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { IconButton } from '../atoms/IconButton';
@@ -28,7 +28,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top } = useWindowInsets();
   const paddingBottom = useBottomGap();
   return (
     <ModalLayer

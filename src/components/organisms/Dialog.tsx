@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindowInsets } from '../../hooks/useWindowInsets';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Button, type ButtonVariant } from '../atoms/Button';
@@ -35,7 +35,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useWindowInsets();
   return (
     <ModalLayer
       aria-label={title}

@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLifecycle } from '../../hooks/useLifecycle';
+import { WindowInsetsContext } from '../../hooks/useWindowInsets';
 import { saveChanges } from '../../store/dataThunks';
 import { contentColumn, createThemedStyles } from '../../theme';
 import { NavyNotice } from '../molecules/NavyNotice';
@@ -49,7 +50,9 @@ export function SaveErrorFrame({ children }: { children: ReactNode }): ReactElem
   return (
     <View style={styles.frame}>
       {hasSaveFailed && <SaveErrorBanner />}
-      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      <WindowInsetsContext value={insets}>
+        <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      </WindowInsetsContext>
     </View>
   );
 }
