@@ -102,6 +102,16 @@ describe('the study calendar', () => {
     expect(screen.getByText('20 answers, 85% correct, challenge done')).toBeOnTheScreen();
   });
 
+  it('marks only the tapped day as selected for screen readers', async () => {
+    await openProgress();
+
+    await pressButton(/^Friday, January 8/);
+
+    expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
+      /^Friday, January 8/,
+    );
+  });
+
   it('spans the months from the first answer to today', async () => {
     await openProgress();
     expect(getButton('Next month')).toBeDisabled();

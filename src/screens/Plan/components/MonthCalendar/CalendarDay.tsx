@@ -70,6 +70,8 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
           ? dayName
           : t('plan.calendar.describedDay', { date: dayName, description: mark.description })
       }
+      // `aria-selected` is not valid ARIA on a button.
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={() => onSelect(date)}
       style={styles.touchTarget}
