@@ -15,13 +15,12 @@ export function useMockResult(attemptId: string): { state: ResultState; retry: (
 
   useEffect(() => {
     if (isLoading) {
-      dispatch(loadMockAttempt(attemptId)).then(
-        attempt => setState({ phase: 'ready', result: getMockResult(attempt, questionBank) }),
-        (error: unknown) => {
+      dispatch(loadMockAttempt(attemptId))
+        .then(attempt => setState({ phase: 'ready', result: getMockResult(attempt, questionBank) }))
+        .catch((error: unknown) => {
           dispatch(reportError('loadMockAttempt', error));
           setState({ phase: 'failed' });
-        },
-      );
+        });
     }
   }, [attemptId, dispatch, isLoading]);
 
