@@ -8,44 +8,16 @@ import { TapGuard } from '../../../components/atoms/TapGuard';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SectionHeader } from '../../../components/molecules/SectionHeader';
-import { Dialog } from '../../../components/organisms/Dialog';
 import { pageStyles } from '../../../components/templates/pageStyles';
 import { ScreenFrame } from '../../../components/templates/ScreenFrame';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { useBottomGap } from '../../../hooks/useBottomInsets';
-import { useFormatDate } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/types';
-import { mockAttemptDeleted } from '../../../store/historySlice';
 import { type MockHistoryEntry, selectMockHistory } from '../../../store/mockSelectors';
 import { spacing } from '../../../theme';
 import { AttemptRow } from './components/AttemptRow';
+import { DeleteDialog } from './components/DeleteDialog';
 import { TrendCard } from './components/TrendCard';
-
-interface DeleteDialogProps {
-  entry: MockHistoryEntry;
-  onClose: () => void;
-}
-
-function DeleteDialog({ entry, onClose }: DeleteDialogProps): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const date = useFormatDate()(entry.submittedAt, 'dateAndTime');
-  const deleteAttempt = (): void => {
-    dispatch(mockAttemptDeleted({ attemptId: entry.id }));
-    onClose();
-  };
-  return (
-    <Dialog
-      title={t('mock.history.deleteTitle')}
-      message={t('mock.history.deleteMessage', { date, percent: entry.percent })}
-      actions={[
-        { label: t('mock.history.delete'), variant: 'danger', onPress: deleteAttempt },
-        { label: t('common.cancel'), variant: 'text', onPress: onClose },
-      ]}
-      onDismiss={onClose}
-    />
-  );
-}
 
 export function MockHistoryScreen({ navigation }: RootScreenProps<'MockHistory'>): ReactElement {
   const { t } = useTranslation();

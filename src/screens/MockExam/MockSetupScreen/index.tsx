@@ -1,18 +1,12 @@
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
-import { Card, TouchableCard } from '../../../components/atoms/Card';
-import { Icon } from '../../../components/atoms/Icon';
-import { IconBadge } from '../../../components/atoms/IconBadge';
+import { Card } from '../../../components/atoms/Card';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SectionHeader } from '../../../components/molecules/SectionHeader';
@@ -20,35 +14,12 @@ import { RunningMockStatus } from '../../../components/organisms/RunningMockStat
 import { StackScreen } from '../../../components/templates/StackScreen';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
 import type { RootScreenProps } from '../../../navigation/types';
-import { selectMockHistory } from '../../../store/mockSelectors';
 import { startMock } from '../../../store/mockThunks';
 import { selectRunningMock } from '../../../store/selectors';
-import { spacing } from '../../../theme';
 import { IconNote } from '../components/IconNote';
 import { AllocationCard } from './components/AllocationCard';
 import { FormatCard } from './components/FormatCard';
-
-function HistoryLink({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const history = useAppSelector(selectMockHistory);
-  const title = t('mock.history.title');
-  const detail =
-    history[0] === undefined
-      ? t('mock.setup.noAttempts')
-      : t('mock.setup.attempts', { count: history.length, percent: history[0].percent });
-  return (
-    <TouchableCard aria-label={`${title}, ${detail}`} onPress={onPress} style={styles.link}>
-      <IconBadge icon={ChartLine} />
-      <View style={styles.linkTexts}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {detail}
-        </AppText>
-      </View>
-      <Icon icon={ChevronRight} color="secondaryText" />
-    </TouchableCard>
-  );
-}
+import { HistoryLink } from './components/HistoryLink';
 
 export function MockSetupScreen({ navigation }: RootScreenProps<'MockSetup'>): ReactElement {
   const { t } = useTranslation();
@@ -94,8 +65,3 @@ export function MockSetupScreen({ navigation }: RootScreenProps<'MockSetup'>): R
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  linkTexts: { flex: 1 },
-});
