@@ -19,11 +19,11 @@ export function useClockSync(): void {
 
   useEffect(() => {
     let timeout: ReturnType<typeof setTimeout>;
-    const tick = (): void => {
+    const runTick = (): void => {
       syncClock();
-      timeout = setTimeout(tick, millisecondsInMinute - (clock.now() % millisecondsInMinute));
+      timeout = setTimeout(runTick, millisecondsInMinute - (clock.now() % millisecondsInMinute));
     };
-    tick();
+    runTick();
     return () => clearTimeout(timeout);
   }, [clock, syncClock]);
 }

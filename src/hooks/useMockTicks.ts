@@ -15,12 +15,12 @@ export function useMockTicks(mock: RunningMock | null, listener: (now: number) =
       return;
     }
     let timeout: ReturnType<typeof setTimeout>;
-    const tick = (): void => {
+    const runTick = (): void => {
       const now = clock.now();
-      timeout = setTimeout(tick, TICK_MS - (getElapsedMs(mock, now) % TICK_MS));
+      timeout = setTimeout(runTick, TICK_MS - (getElapsedMs(mock, now) % TICK_MS));
       handleTick(now);
     };
-    tick();
+    runTick();
     return () => clearTimeout(timeout);
   }, [clock, mock]);
 }

@@ -37,7 +37,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   // A large label would not fit beside three other tabs; the screen's title names the tab.
-  const hasRoomForLabel = !useIsLargeText();
+  const showsLabel = !useIsLargeText();
   const label = t(`common.tabs.${name}`);
   return (
     <Touchable
@@ -48,7 +48,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
       style={[styles.tab, isSelected && styles.selectedTab]}
     >
       <Icon icon={TAB_ICONS[name]} size={22} color={isSelected ? 'onAccent' : 'onNavySecondary'} />
-      {isSelected && hasRoomForLabel && (
+      {isSelected && showsLabel && (
         <AppText
           variant="caption"
           weight="bold"

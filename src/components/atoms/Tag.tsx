@@ -5,7 +5,7 @@ import { type ColorName, radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type LucideIcon } from './Icon';
 
-export interface TagProps {
+interface TagProps {
   label: string;
   icon?: LucideIcon;
   color?: ColorName;

@@ -55,6 +55,7 @@ const useStyles = createThemedStyles(colors => ({
     fontSize: textVariants.body.fontSize,
     color: colors.text,
     includeFontPadding: false,
+    // `focusedField` is the focus indicator, so the input draws no outline of its own.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -26,11 +26,11 @@ export function ActionCard({
   actionLabel,
   onActionPress,
 }: ActionCardProps): ReactElement {
-  const hasRoomForIcons = !useIsLargeText();
+  const showsIcons = !useIsLargeText();
   return (
     <NavyCard>
       <View style={styles.summary}>
-        {hasRoomForIcons && <IconBadge icon={icon} color="accent" background="navyControl" />}
+        {showsIcons && <IconBadge icon={icon} color="accent" background="navyControl" />}
         <View style={styles.texts}>
           <AppText role="heading" variant="stem" color="onNavy">
             {title}
@@ -42,7 +42,7 @@ export function ActionCard({
       </View>
       <Button
         variant="accent"
-        icon={hasRoomForIcons ? Play : undefined}
+        icon={showsIcons ? Play : undefined}
         label={actionLabel}
         onPress={onActionPress}
       />

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Card } from '../atoms/Card';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
 }

@@ -10,7 +10,7 @@ import { preferencesChanged } from '../../store/settingsSlice';
 import { PlanNotice } from '../molecules/PlanNotice';
 import { useShowToast } from './Toast';
 
-function formatOutlook({ fix, uncoveredCountAfterFix }: PaceWarning, t: TFunction): string {
+function formatFixResult({ fix, uncoveredCountAfterFix }: PaceWarning, t: TFunction): string {
   if (fix === null) {
     return t('plan.pace.noFix');
   }
@@ -52,7 +52,7 @@ export function PaceNotice({ warning }: { warning: PaceWarning }): ReactElement 
     <PlanNotice
       icon={TriangleAlert}
       message={t('plan.pace.warning', { pace: currentPace, count: uncoveredCount })}
-      detail={formatOutlook(warning, t)}
+      detail={formatFixResult(warning, t)}
       action={
         fix === null
           ? undefined

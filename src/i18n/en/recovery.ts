@@ -10,7 +10,7 @@ export const recovery = {
     settingsTitle: 'Could not load your settings',
     settingsDamaged: 'Your progress is safe. Only the saved settings cannot be read.',
     useDefaultSettings: 'Continue with default settings',
-    lastResort: 'If retrying does not help',
+    fallbackTitle: 'If retrying does not help',
   },
   crash: {
     title: 'Something went wrong',

@@ -13,7 +13,7 @@ export const recovery: JapaneseTable<typeof english> = {
     settingsTitle: '設定を読み込めません',
     settingsDamaged: '学習記録は無事です。設定だけが読み込めませんでした。',
     useDefaultSettings: '初期設定で続ける',
-    lastResort: '再試行しても直らないとき',
+    fallbackTitle: '再試行しても直らないとき',
   },
   crash: {
     title: '問題が発生しました',

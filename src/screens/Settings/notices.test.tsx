@@ -23,12 +23,19 @@ it.each([
   expect(screen.getByText(CREDIT)).toBeOnTheScreen();
 });
 
-it('discloses the estimates and the origin of the questions', async () => {
+it('discloses that the pass line is an estimate', async () => {
   await renderSettings();
 
   await pressButton('Official information');
 
   expect(screen.getByText(/80% pass line .* own estimates/)).toBeOnTheScreen();
+});
+
+it('discloses the origin of the questions', async () => {
+  await renderSettings();
+
+  await pressButton('Official information');
+
   expect(screen.getByText(/reviewed by AI models and may contain mistakes/)).toBeOnTheScreen();
 });
 

@@ -122,7 +122,7 @@ describe('a chart', () => {
     expect(screen.queryAllByText('250')).toHaveLength(expectedCount);
   });
 
-  it('tells lines apart by dash, in the plot and in the legend', () => {
+  it('distinguishes lines by dash, in the plot and in the legend', () => {
     renderFigure({ ...bar, type: 'line', series: twoSeries });
     expect(screen.getByText('West')).toBeOnTheScreen();
     expect(getShapeProps(Polyline, 'strokeDasharray')).toEqual([
@@ -133,7 +133,7 @@ describe('a chart', () => {
     ]);
   });
 
-  it('tells bars apart by hatching, in the plot and in the legend', () => {
+  it('distinguishes bars by hatching, in the plot and in the legend', () => {
     renderFigure({ ...bar, series: twoSeries });
     expect(getShapeProps(Rect, 'fill').filter(fill => fill.startsWith('url('))).toHaveLength(3);
   });

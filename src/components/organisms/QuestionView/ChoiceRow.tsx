@@ -24,7 +24,7 @@ const STATUS_COLORS: Record<
 };
 
 interface ChoiceRowProps {
-  position: number;
+  displayIndex: number;
   text: string;
   isCode: boolean;
   status: ChoiceStatus;
@@ -35,7 +35,7 @@ interface ChoiceRowProps {
 }
 
 export function ChoiceRow({
-  position,
+  displayIndex,
   text,
   isCode,
   status,
@@ -46,7 +46,7 @@ export function ChoiceRow({
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const { border, background, badge, onBadge } = STATUS_COLORS[status];
-  const letter = getChoiceLetter(position);
+  const letter = getChoiceLetter(displayIndex);
   const isGraded = status === 'correct' || status === 'wrong';
   const gradeLabel = t(status === 'correct' ? 'study.correctChoice' : 'study.chosenChoice');
   const label = [`${letter}. ${text}`, isGraded && gradeLabel, note].filter(Boolean).join('\n');
@@ -55,7 +55,7 @@ export function ChoiceRow({
       role="radio"
       aria-label={label}
       aria-checked={status === 'selected' || status === 'wrong'}
-      testID={`choice-${position}`}
+      testID={`choice-${displayIndex}`}
       disabled={onPress === undefined}
       onPress={onPress}
       style={[

@@ -1,4 +1,4 @@
-/** The letter of the choice at `position` in display order. */
-export function getChoiceLetter(position: number): string {
-  return 'ABCD'.charAt(position);
+/** The letter of the choice that is shown at `displayIndex`. */
+export function getChoiceLetter(displayIndex: number): string {
+  return 'ABCD'.charAt(displayIndex);
 }

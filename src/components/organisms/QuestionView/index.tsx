@@ -67,14 +67,14 @@ export function QuestionView({
       <Stem stem={question.stem} />
       {question.figure && <FigureView key={question.id} figure={question.figure} />}
       <View role="radiogroup" collapsable={false} style={styles.choices}>
-        {choiceOrder.map((choiceIndex, position) => (
+        {choiceOrder.map((choiceIndex, displayIndex) => (
           <View
             key={choiceIndex}
             ref={choiceIndex === question.correctIndex ? correctChoiceRef : undefined}
             collapsable={false}
           >
             <ChoiceRow
-              position={position}
+              displayIndex={displayIndex}
               text={localize(question.choices[choiceIndex] ?? '')}
               isCode={question.choiceFormat === 'code'}
               status={getStatus(choiceIndex)}

@@ -45,7 +45,7 @@ export function LoadErrorScreen(): ReactElement | null {
           )}
         </EmptyState>
         {!isProgressIntact && (
-          <MenuGroup title={t('recovery.load.lastResort')}>
+          <MenuGroup title={t('recovery.load.fallbackTitle')}>
             <LinkRow
               icon={ArchiveRestore}
               title={t('backup.restore.title')}

@@ -17,7 +17,7 @@ import { lightColors } from '../../../theme/colors';
 
 const pressChoice = (letter: string) =>
   pressElement(screen.getByRole('radio', { name: new RegExp(`^${letter}\\.`) }));
-const getPosition = (number: number) =>
+const getQuestionHeading = (number: number) =>
   screen.getByRole('heading', { name: `Question ${number} of 50` });
 
 afterEach(() => jest.restoreAllMocks());
@@ -61,7 +61,7 @@ describe('moving between questions', () => {
     await advanceTime(80);
     await pressButton('Next');
 
-    expect(getPosition(2)).toBeOnTheScreen();
+    expect(getQuestionHeading(2)).toBeOnTheScreen();
   });
 
   it('marks answered, flagged and current questions in the navigator', async () => {
@@ -80,7 +80,7 @@ describe('moving between questions', () => {
     await pressButton('All questions');
     await pressButton('Question 50, Blank');
 
-    expect(getPosition(50)).toBeOnTheScreen();
+    expect(getQuestionHeading(50)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Next' })).not.toBeOnTheScreen();
   });
@@ -145,7 +145,7 @@ describe('leaving', () => {
     await pressButton('Leave the exam');
     await pressButton('Back to the exam');
 
-    expect(getPosition(1)).toBeOnTheScreen();
+    expect(getQuestionHeading(1)).toBeOnTheScreen();
   });
 
   it('shows the running exam on Home after Continue later', async () => {
@@ -157,7 +157,7 @@ describe('leaving', () => {
     expect(screen.getByText('4 of 50 answered')).toBeOnTheScreen();
     expect(screen.getByRole('timer')).toHaveTextContent('59:50');
     await pressButton('Continue the mock exam');
-    expect(getPosition(5)).toBeOnTheScreen();
+    expect(getQuestionHeading(5)).toBeOnTheScreen();
   });
 
   it('keeps no score and no log after Discard', async () => {

@@ -49,12 +49,22 @@ it.each([
   gapTexts.forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
 });
 
-it('shows the time used, the areas and the note on studied questions', async () => {
+it('shows the time used', async () => {
   await renderResult(buildShortAttempt());
 
   expect(screen.getByText('30:00 used')).toBeOnTheScreen();
+});
+
+it('shows the score of each area', async () => {
+  await renderResult(buildShortAttempt());
+
   expect(screen.getByLabelText('Data Science: 1 of 1 correct')).toBeOnTheScreen();
   expect(screen.getByLabelText('Data Engineering: 0 of 1 correct')).toBeOnTheScreen();
+});
+
+it('says that studied questions raise the score', async () => {
+  await renderResult(buildShortAttempt());
+
   expect(screen.getByText(/run higher than on the real exam/)).toBeOnTheScreen();
 });
 

@@ -8,17 +8,18 @@ async function renderSetup() {
   await pressButton('Mock exam, Take your first mock exam');
 }
 
-it('states the format and that the pass line is an estimate', async () => {
+it.each(['50 questions', '60 minutes', '80% pass line', 'Data Science: 23 questions'])(
+  'states "%s" in the format',
+  async label => {
+    await renderSetup();
+
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  },
+);
+
+it('states that the pass line is an estimate', async () => {
   await renderSetup();
 
-  for (const label of [
-    '50 questions',
-    '60 minutes',
-    '80% pass line',
-    'Data Science: 23 questions',
-  ]) {
-    expect(screen.getByLabelText(label)).toBeOnTheScreen();
-  }
   expect(screen.getByText(/this app’s own estimate/)).toBeOnTheScreen();
 });
 

@@ -20,7 +20,7 @@ async function tapTwice(firstTarget, getSecondTarget) {
 const getFirstChoice = () => screen.getAllByRole('radio')[0];
 const getGoodButton = () => screen.getByRole('button', { name: /^Good/ });
 
-async function countLogs(services) {
+async function readLogCount(services) {
   return (await readSavedData(services)).progress.recentLogs.length;
 }
 
@@ -30,7 +30,7 @@ it('records one answer for two taps on a choice', async () => {
 
   await tapTwice(getFirstChoice(), getFirstChoice);
 
-  expect(await countLogs(services)).toBe(1);
+  expect(await readLogCount(services)).toBe(1);
 });
 
 it('does not rate an answer with the second tap of a double tap', async () => {
@@ -50,7 +50,7 @@ it('leaves the next question unanswered after two taps on Good', async () => {
   await tapTwice(getGoodButton(), getFirstChoice);
 
   expect(screen.getByText('2 / 10')).toBeOnTheScreen();
-  expect(await countLogs(services)).toBe(1);
+  expect(await readLogCount(services)).toBe(1);
 });
 
 it('leaves the first question unanswered after two taps on Start review', async () => {
@@ -58,5 +58,5 @@ it('leaves the first question unanswered after two taps on Start review', async 
 
   await tapTwice(screen.getByRole('button', { name: 'Start review' }), getFirstChoice);
 
-  expect(await countLogs(services)).toBe(0);
+  expect(await readLogCount(services)).toBe(0);
 });

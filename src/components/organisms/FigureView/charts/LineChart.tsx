@@ -4,7 +4,7 @@ import { G } from 'react-native-svg';
 import type { CategoryChartFigure } from '../../../../domain/questions/figure';
 import { useLocalize } from '../../../../i18n';
 import { ChartFrame, type Plot } from './ChartFrame';
-import { isValley } from './labelLayout';
+import { isSteepMinimum } from './labelLayout';
 import { Legend } from './Legend';
 import { CategoryLabels, MarkLayer, ValueLabel } from './PlotLayers';
 import { getBandCenter } from './scales';
@@ -24,7 +24,8 @@ export function LineChart({ figure }: { figure: CategoryChartFigure }): ReactEle
       values.map((value, index) => {
         const y = plot.getY(value);
         const isLabelBelow =
-          isValley(values.map(plot.getY), index, lineHeight) && y + labelOffset < lowestLabelY;
+          isSteepMinimum(values.map(plot.getY), index, lineHeight) &&
+          y + labelOffset < lowestLabelY;
         return {
           value,
           x: getBandCenter(index, names.length, plot.width),

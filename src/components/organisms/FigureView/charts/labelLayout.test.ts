@@ -1,4 +1,4 @@
-import { isValley, spreadPositions } from './labelLayout';
+import { isSteepMinimum, spreadPositions } from './labelLayout';
 
 describe('spreadPositions', () => {
   it.each([
@@ -11,13 +11,13 @@ describe('spreadPositions', () => {
   });
 });
 
-describe('isValley', () => {
+describe('isSteepMinimum', () => {
   it.each([
-    ['a dip before a steep climb', [100, 100, 20], 1, true],
-    ['a shallow dip', [98, 100, 98], 1, false],
-    ['a peak', [100, 20, 100], 1, false],
+    ['a minimum before a steep increase', [100, 100, 20], 1, true],
+    ['a shallow minimum', [98, 100, 98], 1, false],
+    ['a maximum', [100, 20, 100], 1, false],
     ['the first point', [100, 20, 100], 0, false],
   ])('classifies %s', (_, yCoordinates, index, expected) => {
-    expect(isValley(yCoordinates, index, 18)).toBe(expected);
+    expect(isSteepMinimum(yCoordinates, index, 18)).toBe(expected);
   });
 });

@@ -25,8 +25,12 @@ export function spreadPositions(positions: number[], labelSize: number, limit: n
   return clusters.flatMap(spreadCluster);
 }
 
-/** Whether a line dips at `index` and climbs steeply enough to cross a label above the point. */
-export function isValley(yCoordinates: number[], index: number, labelHeight: number): boolean {
+/** Whether a line has a local minimum at `index` that is steep enough to cross a label above it. */
+export function isSteepMinimum(
+  yCoordinates: number[],
+  index: number,
+  labelHeight: number,
+): boolean {
   const [previous, current, next] = [-1, 0, 1].map(offset => yCoordinates[index + offset]);
   if (previous === undefined || current === undefined || next === undefined) {
     return false;

@@ -58,7 +58,7 @@ it('writes nothing after a refused file', async () => {
   expect(services.storage.values).toEqual(storedValues);
 });
 
-it('offers no last resort while the progress is intact', async () => {
+it('offers neither restore nor reset while the progress is intact', async () => {
   await launchWithDamagedKey('settings');
 
   expect(screen.getByRole('button', { name: 'Continue with default settings' })).toBeOnTheScreen();
