@@ -4,6 +4,7 @@ import { renderMockHistory, renderRunningMock, submitExam } from '../../../../te
 import { buildMockAttempt } from '../../../../test/mockBuilders';
 import { advanceTime, pressButton, waitUntilIdle } from '../../../../test/renderApp';
 import { getChoiceRow, getShownQuestion } from '../../../../test/studyActions';
+import * as mockResultModule from '../../../domain/mockExam/mockResult';
 
 const openAttempt = () => pressButton(/of \d+ correct/);
 
@@ -157,6 +158,18 @@ describe('loading', () => {
     await pressButton('Retry');
 
     expect(screen.getByRole('img', { name: '50% (1 of 2 correct)' })).toBeOnTheScreen();
+  });
+
+  it('shows the error state when the result cannot be computed', async () => {
+    await renderMockHistory([buildShortAttempt()]);
+    const getMockResult = jest.spyOn(mockResultModule, 'getMockResult').mockImplementation(() => {
+      throw new Error('Invalid attempt');
+    });
+
+    await openAttempt();
+    getMockResult.mockRestore();
+
+    expect(screen.getByText('Could not open this result')).toBeOnTheScreen();
   });
 
   it('shows a result that could not be saved', async () => {
