@@ -39,6 +39,11 @@ describe('spelling', () => {
     ['ばらつき', 'バラツキ'],
     ['サーバの設定', 'サーバー'],
     ['サーバーの設定', 'サーバ'],
+    ['p 値', 'p値'],
+    ['Society 5.0', 'Society5.0'],
+    ['Society 5.0', 'society 5.0'],
+    ['k-means', 'ｋーｍｅａｎｓ'],
+    ['process曲線とROC曲線', 'roc'],
     ['R²', 'r2'],
     ['−0.8', '-0.8'],
     ["Simpson's", 'simpson’s'],
@@ -50,6 +55,7 @@ describe('spelling', () => {
   it.each([
     ['ビル', 'ビール'],
     ['大きい', 'キー'],
+    ['process', 'ROC'],
     ['バイアス', 'ハイアス'],
   ])('does not find %s by %s', (text, query) => {
     expect(isMatch(text, query)).toBe(false);

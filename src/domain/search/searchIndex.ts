@@ -1,10 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 
-import { LANGUAGES, type LocalizedText } from '../questions/language';
+import type { LocalizedText } from '../questions/language';
 import type { Question } from '../questions/question';
 import type { QuestionBank } from '../questions/questionBank';
-import { normalizeText, parseQuery } from './searchText';
+import { containsTerm, normalizeText, parseQuery } from './searchText';
+
+/** A space in Japanese text that starts no Latin word. Nobody types it: `p値` finds `p 値`. */
+const TYPESETTING_SPACE_PATTERN = / (?![a-z])/gi;
 
 /** The normalized text of one question, in every language. */
 export interface SearchEntry {
@@ -15,7 +18,9 @@ export interface SearchEntry {
 
 /** A term contains no whitespace, so it cannot match across the line break between two texts. */
 function joinTexts(texts: LocalizedText[]): string {
-  return normalizeText(texts.flatMap(text => LANGUAGES.map(language => text[language])).join('\n'));
+  return normalizeText(
+    texts.flatMap(({ ja, en }) => [ja.replace(TYPESETTING_SPACE_PATTERN, ''), en]).join('\n'),
+  );
 }
 
 export function createSearchIndex(bank: QuestionBank): SearchEntry[] {
@@ -33,7 +38,7 @@ export function createSearchIndex(bank: QuestionBank): SearchEntry[] {
 export function searchQuestions(index: SearchEntry[], query: string): Question[] {
   const terms = parseQuery(query);
   const matches = index.flatMap(({ question, fields }) => {
-    const fieldIndexes = terms.map(term => fields.findIndex(field => field.includes(term)));
+    const fieldIndexes = terms.map(term => fields.findIndex(field => containsTerm(field, term)));
     return fieldIndexes.includes(-1) ? [] : [{ question, rank: sum(fieldIndexes) }];
   });
   return sortBy(matches, 'rank').map(({ question }) => question);
