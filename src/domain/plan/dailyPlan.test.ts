@@ -55,6 +55,12 @@ function countUnseenOnExamDate(settings, daysUntilExam) {
   return getUnseenIds(followPlan(settings, daysUntilExam), questionBank).length;
 }
 
+function buildCardsStudiedToday(count) {
+  return questionBank.questions
+    .slice(-count)
+    .map(({ id }) => buildReviewCard({ questionId: id, lastReview: NOW, due: NOW + DAY_MS }));
+}
+
 describe('getDailyPlan without an exam date', () => {
   it('recommends the review with 10 new questions on a fresh install', () => {
     expect(getPlan(buildSettings())).toEqual({
@@ -68,8 +74,7 @@ describe('getDailyPlan without an exam date', () => {
 
   it('recommends due reviews even after the daily goal is met', () => {
     const progress = buildProgress({
-      cards: [buildReviewCard()],
-      dailyTotals: { '2027-01-10': { answerCount: 50 } },
+      cards: [buildReviewCard(), ...buildCardsStudiedToday(50)],
     });
     expect(getPlan(buildSettings({ newPerDay: 0 }), progress).action).toEqual({
       kind: 'review',
@@ -115,7 +120,7 @@ describe('getDailyPlan with an exam date', () => {
   });
 
   it('is done once the daily goal is met', () => {
-    const progress = buildProgress({ dailyTotals: { '2027-01-10': { answerCount: 20 } } });
+    const progress = buildProgress({ cards: buildCardsStudiedToday(20) });
     expect(getPlan(buildExamSettings(30), progress).action).toEqual({ kind: 'done' });
   });
 

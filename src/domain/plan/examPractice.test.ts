@@ -34,6 +34,11 @@ describe('getExamPracticeIds', () => {
     expect(new Set(getPracticeIds(buildProgress(), { dailyGoal: 30 })).size).toBe(30);
   });
 
+  it('introduces questions from every area', () => {
+    const areaIds = getPracticeIds(buildProgress()).map(id => questionBank.getQuestion(id).areaId);
+    expect(new Set(areaIds).size).toBe(4);
+  });
+
   it("subtracts today's answers from the goal", () => {
     expect(getPracticeIds(answerQuestions(buildProgress(), QUESTION_IDS.slice(0, 5)))).toHaveLength(
       15,
@@ -52,7 +57,8 @@ describe('getExamPracticeIds', () => {
 
   it('repeats a question missed today, but none that was answered correctly today', () => {
     const answered = buildSeenProgress(QUESTION_IDS, { lastReview: NOW });
-    expect(getPracticeIds(addAnswer(answered, 'sql-01', { correct: false }))).toEqual(['sql-01']);
+    const progress = addAnswer(answered, 'sql-01', { correct: false });
+    expect(getPracticeIds(progress, { dailyGoal: 200 })).toEqual(['sql-01']);
   });
 
   it('starts with the question that gains most', () => {

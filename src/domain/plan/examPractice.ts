@@ -38,6 +38,15 @@ export function countPlannedPractice(
   return Math.min(candidateCount, countRemainingGoal(settings, workload));
 }
 
+/**
+ * Fills the positions of the unseen cards from `unseenCards`, in order. Unseen cards differ only by
+ * the nearly equal weights of their areas, which would otherwise serve one area for days on end.
+ */
+function restoreIntroductionOrder(rankedCards: Card[], unseenCards: Card[]): Card[] {
+  const remainingCards = [...unseenCards];
+  return rankedCards.flatMap(card => (card.state === 'new' ? remainingCards.splice(0, 1) : card));
+}
+
 /** Puts the `min` best unseen cards first and drops those beyond `max`. */
 function applyUnseenRange(rankedCards: Card[], { min, max }: { min: number; max: number }): Card[] {
   const unseenCards = rankedCards.filter(card => card.state === 'new');
@@ -63,10 +72,10 @@ export function getExamPracticeIds(
   }
   const unseenCards = getUnseenIds(progress, bank).map(id => getCard(progress, id));
   const { completedCards, pendingCards } = partitionSeenCards(progress, bank, now);
-  const rankedCards = sortByExamGain([...unseenCards, ...pendingCards], bank, now, {
-    daysUntilExam,
-    dailyGoal,
-  });
+  const rankedCards = restoreIntroductionOrder(
+    sortByExamGain([...unseenCards, ...pendingCards], bank, now, { daysUntilExam, dailyGoal }),
+    unseenCards,
+  );
   const workload = getWorkload(progress, bank, now, daysUntilExam);
   const plannedCount = countPlannedPractice(progress, bank, preferences, workload, now);
   const cards =

@@ -20,6 +20,11 @@ describe('getReadiness', () => {
     expect(getReadinessAfter(questionBank.questions, { stability: 1 }).percent).toBe(66);
   });
 
+  it('counts a question whose last answer was wrong as a guess', () => {
+    const missedCard = { state: 'relearning', lastReview: NOW };
+    expect(getReadinessAfter(questionBank.questions, missedCard).percent).toBe(25);
+  });
+
   it('weights an area by its mock weight, not by its question count', () => {
     // 25% + 75% of the weight 0.12. The area's share of the bank would give 35%.
     const readiness = getReadinessAfter(questionBank.getAreaQuestions('foundation'), {

@@ -34,7 +34,9 @@ export function getReadiness(
 ): Readiness {
   const getLostScore = (question: Question): number => {
     const card = getCard(progress, question.id);
-    const recallProbability = getRecallProbability(getMemoryState(card), getElapsedDays(card, now));
+    // R is 1 right after any answer, so a learner who missed everything would otherwise see 100%.
+    const memoryState = card.state === 'relearning' ? null : getMemoryState(card);
+    const recallProbability = getRecallProbability(memoryState, getElapsedDays(card, now));
     return getQuestionWeight(bank, question) * (1 - getCorrectProbability(recallProbability));
   };
   const topicLosses = bank.topics.map(topic => ({

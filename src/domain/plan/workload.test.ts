@@ -4,12 +4,12 @@ import { questionBank } from '../../content';
 import { getWorkload } from './workload';
 
 describe('getWorkload', () => {
-  it('counts a question that was missed and repeated today as introduced once', () => {
+  it('counts a question that was missed and repeated today once', () => {
     const progress = addAnswer(addAnswer(buildProgress(), 'sql-01', { correct: false }), 'sql-01');
     expect(getWorkload(progress, questionBank, NOW, 10)).toEqual({
       daysUntilExam: 10,
       unseenCount: 154,
-      answeredTodayCount: 2,
+      answeredTodayCount: 1,
       introducedTodayCount: 1,
     });
   });
@@ -20,6 +20,11 @@ describe('getWorkload', () => {
       answeredTodayCount: 1,
       introducedTodayCount: 0,
     });
+  });
+
+  it('leaves mock answers out of the daily goal', () => {
+    const progress = buildProgress({ dailyTotals: { '2027-01-10': { answerCount: 50 } } });
+    expect(getWorkload(progress, questionBank, NOW, 10).answeredTodayCount).toBe(0);
   });
 
   it("counts the review's new questions after their logs are archived", () => {

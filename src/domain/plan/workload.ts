@@ -1,8 +1,8 @@
 import countBy from 'lodash/countBy';
 
-import { getDailyTotal } from '../progress/dailyTotals';
-import { getCard, type Progress } from '../progress/progress';
+import { getCard, getSeenCards, type Progress } from '../progress/progress';
 import type { QuestionBank } from '../questions/questionBank';
+import { isAnsweredToday } from '../scheduling/card';
 import { getNewCardUsage, getUnseenIds } from '../study/newCards';
 import { getStartOfDay, toLocalDate } from '../time/localDate';
 
@@ -11,6 +11,7 @@ export interface Workload {
   /** Also the number of study days: today and each later day before the exam date. */
   daysUntilExam: number;
   unseenCount: number;
+  /** Distinct questions studied today. Mock answers change no card, so they do not count. */
   answeredTodayCount: number;
   /** Questions that were answered for the first time today. */
   introducedTodayCount: number;
@@ -38,7 +39,8 @@ export function getWorkload(
   return {
     daysUntilExam,
     unseenCount: getUnseenIds(progress, bank).length,
-    answeredTodayCount: getDailyTotal(progress.dailyTotals, today).answerCount,
+    answeredTodayCount: getSeenCards(progress, bank).filter(card => isAnsweredToday(card, now))
+      .length,
     // Today's earliest logs can already be archived, and `newCardUsage` counts only reviews.
     introducedTodayCount: Math.max(
       countIntroducedCards(progress, now),

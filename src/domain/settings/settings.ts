@@ -13,7 +13,7 @@ export const DAILY_GOAL_RANGE = { min: 5, max: 200 } as const;
 export interface Preferences {
   newPerDay: number;
   desiredRetention: number;
-  /** Answers a day. It sizes exam-day practice. */
+  /** Questions a day. It sizes exam-day practice. */
   dailyGoal: number;
   examDate: LocalDate | null;
   reminderOn: boolean;
