@@ -8,6 +8,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { SaveErrorFrame } from './src/components/organisms/SaveErrorFrame';
 import { ToastProvider } from './src/components/organisms/Toast';
 import { PreferenceProvider } from './src/components/templates/PreferenceProvider';
+import { ScreenTapGuard } from './src/components/templates/ScreenTapGuard';
 import { useAppDispatch } from './src/hooks/useAppStore';
 import { useClockSync } from './src/hooks/useClockSync';
 import { useLaunch } from './src/hooks/useLaunch';
@@ -35,7 +36,9 @@ function GuardedNavigator(): ReactElement {
       onError={error => dispatch(reportError('render', error))}
     >
       <ToastProvider>
-        <RootNavigator />
+        <ScreenTapGuard>
+          <RootNavigator />
+        </ScreenTapGuard>
       </ToastProvider>
     </ErrorBoundary>
   );

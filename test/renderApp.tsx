@@ -71,8 +71,12 @@ export async function pressElement(element) {
   await waitUntilIdle();
 }
 
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
 export function pressButton(name: string | RegExp) {
-  return pressElement(screen.getByRole('button', { name }));
+  return pressElement(getButton(name));
 }
 
 /** Tests run as iOS, where a tab is a button. The tab bar comes after any link of the same name. */

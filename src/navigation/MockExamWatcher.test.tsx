@@ -9,6 +9,7 @@ import {
   readSavedData,
   relaunchApp,
   resumeApp,
+  waitUntilIdle,
 } from '../../test/renderApp';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../test/time';
 
@@ -22,6 +23,7 @@ describe('when the timer reaches 0', () => {
     await renderRunningMock(FIVE_SECONDS_LEFT);
 
     await advanceTime(5000);
+    await waitUntilIdle();
 
     expect(screen.getByRole('img', { name: '60% (30 of 50 correct)' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Not passed yet' })).toBeOnTheScreen();
@@ -37,6 +39,7 @@ describe('when the timer reaches 0', () => {
     await pressButton('Submit the exam');
 
     await advanceTime(5000);
+    await waitUntilIdle();
 
     expect(getResultHeading()).toBeOnTheScreen();
     expect(screen.queryByText('Submit your answers?')).not.toBeOnTheScreen();
@@ -48,6 +51,7 @@ describe('when the timer reaches 0', () => {
     await pressElement(screen.getByTestId('start-review'));
 
     await advanceTime(5000);
+    await waitUntilIdle();
 
     expect(getResultHeading()).toBeOnTheScreen();
     await pressButton('Back');
@@ -60,6 +64,7 @@ describe('when the timer reaches 0', () => {
     await pressButton(/^Mock exam,/);
 
     await advanceTime(5000);
+    await waitUntilIdle();
     await pressButton('Back');
 
     expect(screen.getByRole('button', { name: /^Mock exam, Latest 60%/ })).toBeOnTheScreen();

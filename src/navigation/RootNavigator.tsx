@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
+import { useShowToast } from '../components/organisms/Toast';
+import { useRestartTapGuard } from '../components/templates/ScreenTapGuard';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { SearchScreen } from '../screens/Bookmarks/SearchScreen';
@@ -33,10 +35,23 @@ export function RootNavigator(): ReactElement {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, colorScheme]);
+  const restartTapGuard = useRestartTapGuard();
+  const showToast = useShowToast();
+
+  const handleFocus = (routeName: keyof RootStackParamList): void => {
+    restartTapGuard();
+    // A toast would cover the new screen's footer, and its Undo would seem to belong there.
+    if (routeName !== 'Tabs') {
+      showToast(null);
+    }
+  };
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenListeners={({ route }) => ({ focus: () => handleFocus(route.name) })}
+      >
         {phase === 'loading' && <Stack.Screen name="Launch" component={LaunchScreen} />}
         {phase === 'failed' && (
           <Stack.Screen

@@ -13,11 +13,8 @@ export type RootStackParamList = {
   LoadError: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Study: undefined;
-  /** `answer` shows the question as the learner saw and answered it. */
-  QuestionDetail: {
-    questionId: string;
-    answer?: { choiceOrder: number[]; chosenIndex: number | null };
-  };
+  /** `chosenIndex` and `choiceOrder` show the question as the learner saw and answered it. */
+  QuestionDetail: { questionId: string; chosenIndex?: number | null; choiceOrder?: number[] };
   Search: undefined;
   ExamPlan: undefined;
   Progress: undefined;

@@ -2,7 +2,7 @@ import { createLargeHistory } from '../../dev/largeHistory';
 import { NOW } from '../../test/builders';
 import { launchDevice } from '../../test/TestDevice';
 import { parseLocalTime } from '../../test/time';
-import { getCurrentItem, getMissedAnswers } from '../domain/study/session';
+import { getCurrentItem, getMissedLogs } from '../domain/study/session';
 import { bookmarkChanged } from './historySlice';
 import { submitMock } from './mockThunks';
 import { selectReviewQueue } from './selectors';
@@ -87,7 +87,7 @@ describe('submitAnswer', () => {
     }
     expect(getSessionIds(device)).toEqual([firstId, secondId, firstId, firstId]);
     expect(getCurrentItem(device.state.session)).toBeUndefined();
-    expect(getMissedAnswers(device.state.session)).toHaveLength(1);
+    expect(getMissedLogs(device.state.session.answers.map(({ log }) => log))).toHaveLength(1);
   });
 
   it('does not repeat a missed drill question', async () => {

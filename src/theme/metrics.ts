@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { sm: 12, md: 16, lg: 20, pill: 999 } as const;
 

@@ -20,6 +20,7 @@ const VARIANT_COLORS = {
   surface: { background: 'surface', content: 'text' },
   danger: { background: 'danger', content: 'onDanger' },
   text: { background: null, content: 'secondaryText' },
+  dangerText: { background: null, content: 'danger' },
   onNavy: { background: 'navyControl', content: 'onNavy' },
 } satisfies Record<string, ButtonColors>;
 
@@ -79,6 +80,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',

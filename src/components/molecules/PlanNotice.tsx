@@ -7,15 +7,27 @@ import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { Icon, type LucideIcon } from '../atoms/Icon';
 
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface PlanNoticeProps {
   icon: LucideIcon;
   message: string;
   detail?: string;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  secondaryAction?: NoticeAction;
 }
 
 /** A problem with the plan, and the one tap that solves it. */
-export function PlanNotice({ icon, message, detail, action }: PlanNoticeProps): ReactElement {
+export function PlanNotice({
+  icon,
+  message,
+  detail,
+  action,
+  secondaryAction,
+}: PlanNoticeProps): ReactElement {
   const styles = useStyles();
   useChangeAnnouncement(message);
   return (
@@ -29,7 +41,12 @@ export function PlanNotice({ icon, message, detail, action }: PlanNoticeProps): 
           {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
         </View>
       </View>
-      {action && <Button {...action} compact style={styles.action} />}
+      {action && (
+        <View style={styles.actions}>
+          {secondaryAction && <Button {...secondaryAction} variant="surface" compact />}
+          <Button {...action} compact />
+        </View>
+      )}
     </View>
   );
 }
@@ -43,5 +60,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   row: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-end' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
 }));

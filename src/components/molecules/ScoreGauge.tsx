@@ -39,7 +39,7 @@ function createArcPath(percent: number): string {
   return `M ${formatPoint(0, RADIUS)} A ${RADIUS} ${RADIUS} 0 ${largeArcFlag} 1 ${end}`;
 }
 
-const PASS_LINE_PATH = `M ${formatPoint(PASS_LINE_PERCENT, RADIUS - 6)} L ${formatPoint(PASS_LINE_PERCENT, RADIUS + 7)}`;
+const PASS_LINE_PATH = `M ${formatPoint(PASS_LINE_PERCENT, RADIUS - 4)} L ${formatPoint(PASS_LINE_PERCENT, RADIUS + 7)}`;
 
 /** A score on an open ring, with a tick at the pass line. It grows with the system text size. */
 export function ScoreGauge({

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createThemedStyles } from '../../theme';
 import { KeyboardAvoider } from '../atoms/KeyboardAvoider';
 import { TapGuard } from '../atoms/TapGuard';
+import { useRestartTapGuard } from '../templates/ScreenTapGuard';
 
 interface ModalLayerProps {
   'aria-label': string;
@@ -25,6 +26,8 @@ export function ModalLayer({
   'aria-label': label,
 }: ModalLayerProps): ReactElement {
   const styles = useStyles();
+  const restartTapGuard = useRestartTapGuard();
+  useLayoutEffect(() => () => restartTapGuard(), [restartTapGuard]);
   return (
     <Modal
       visible={useIsFocused()}

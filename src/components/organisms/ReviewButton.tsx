@@ -20,7 +20,7 @@ export function ReviewButton({ secondary = false, testID }: ReviewButtonProps): 
       variant={secondary ? 'onNavy' : 'accent'}
       compact={secondary}
       icon={secondary ? undefined : Play}
-      label={t('home.review.start')}
+      label={t(secondary ? 'home.review.startSecondary' : 'home.review.start')}
       onPress={() => startStudy({ kind: 'review' })}
     />
   );

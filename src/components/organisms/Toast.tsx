@@ -17,10 +17,12 @@ import { NavyNotice, type NoticeContent } from '../molecules/NavyNotice';
 
 const TOAST_DURATION_MS = 6000;
 
-const ToastContext = createContext<(toast: NoticeContent) => void>(noop);
+type ShowToast = (toast: NoticeContent | null) => void;
 
-/** Returns a function that shows a toast in place of the current one. */
-export function useShowToast(): (toast: NoticeContent) => void {
+const ToastContext = createContext<ShowToast>(noop);
+
+/** Returns a function that shows a toast in place of the current one, or hides it for null. */
+export function useShowToast(): ShowToast {
   return useContext(ToastContext);
 }
 

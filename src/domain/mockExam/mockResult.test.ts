@@ -40,6 +40,18 @@ describe('with current questions', () => {
   });
 });
 
+it('ranks a topic with a wrong answer above one with more blanks', () => {
+  const items = [
+    { questionId: 'sql-01', chosenIndex: null },
+    { questionId: 'sql-02', chosenIndex: null },
+    { questionId: 'security-01', chosenIndex: 0 },
+  ].map(item => ({ ...item, areaId: 'data-engineering', correct: false }));
+
+  const { reviewTopics } = getMockResult({ ...buildMockAttempt(), items }, questionBank);
+
+  expect(reviewTopics.map(({ topic }) => topic.id)).toEqual(['security', 'sql']);
+});
+
 describe('after a content update', () => {
   const result = getResult([
     ['retired-01', 'retired-area', true],

@@ -29,9 +29,10 @@ export interface MockResult {
   submittedAt: number;
   usedSec: number;
   isTimedOut: boolean;
+  blankCount: number;
   score: MockScore;
   areaScores: AreaScore[];
-  /** The topics with the most missed questions, most first. */
+  /** Most wrong answers first, then most blanks: a blank may only mean that time ran out. */
   reviewTopics: ReviewTopic[];
   /** The wrong and blank items whose questions are still in the bank, in exam order. */
   missedItems: MissedItem[];
@@ -52,11 +53,17 @@ function getAreaScores(items: ScoredMockItem[], areas: Area[]): AreaScore[] {
 }
 
 function getReviewTopics(missedItems: MissedItem[], bank: QuestionBank): ReviewTopic[] {
-  const missedCounts = countBy(missedItems, item => bank.getQuestion(item.questionId).topicId);
+  const countByTopic = (items: MissedItem[]): Record<string, number> =>
+    countBy(items, item => bank.getQuestion(item.questionId).topicId);
+  const missedCounts = countByTopic(missedItems);
+  const wrongCounts = countByTopic(missedItems.filter(item => item.chosenIndex !== null));
   const missedTopics = bank.topics
     .map(topic => ({ topic, missedCount: missedCounts[topic.id] ?? 0 }))
     .filter(({ missedCount }) => missedCount > 0);
-  return sortBy(missedTopics, ({ missedCount }) => -missedCount).slice(0, MAX_REVIEW_TOPIC_COUNT);
+  return sortBy(missedTopics, [
+    ({ topic }) => -(wrongCounts[topic.id] ?? 0),
+    ({ missedCount }) => -missedCount,
+  ]).slice(0, MAX_REVIEW_TOPIC_COUNT);
 }
 
 /** Scores come from `attempt` alone, so they stay the same when `bank` changes. */
@@ -71,6 +78,7 @@ export function getMockResult(attempt: SubmittedMock, bank: QuestionBank): MockR
     submittedAt: attempt.submittedAt,
     usedSec: attempt.usedSec,
     isTimedOut: attempt.usedSec >= attempt.durationLimitSec,
+    blankCount: attempt.items.filter(item => item.chosenIndex === null).length,
     score: scoreItems(attempt.items),
     areaScores: getAreaScores(attempt.items, bank.areas),
     reviewTopics: getReviewTopics(missedItems, bank),

@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
+import type { ReviewLog } from '../progress/reviewLog';
 import type { StudyAnswer, StudySource } from './answer';
 
 /** What the learner asked to study. Every kind runs on the same study screen. */
@@ -46,8 +47,18 @@ export function canUndo(session: StudySession): boolean {
   return session.currentIndex > 0 && getCurrentAnswer(session) === undefined;
 }
 
+/** The session's logs. Those of a resumed daily challenge include its earlier answers. */
+export function getSessionLogs(session: StudySession, recentLogs: ReviewLog[]): ReviewLog[] {
+  const { answers, priorAnswerCount } = session;
+  return priorAnswerCount === 0
+    ? answers.map(({ log }) => log)
+    : recentLogs.filter(log => log.source === 'daily').slice(-(priorAnswerCount + answers.length));
+}
+
 /** The first wrong answer to each missed question. */
-export function getMissedAnswers(session: StudySession): StudyAnswer[] {
-  const wrongAnswers = session.answers.filter(({ log }) => !log.correct);
-  return uniqBy(wrongAnswers, ({ log }) => log.questionId);
+export function getMissedLogs(logs: ReviewLog[]): ReviewLog[] {
+  return uniqBy(
+    logs.filter(log => !log.correct),
+    log => log.questionId,
+  );
 }

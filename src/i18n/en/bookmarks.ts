@@ -13,7 +13,8 @@ export const bookmarks = {
   answerStatus: { unseen: 'Unseen', missed: 'Missed', correct: 'Correct' },
   search: {
     label: 'Search all questions',
-    placeholder: 'Search',
+    placeholder: 'Try regression or SQL',
+    practise: 'Practise these',
     clear: 'Clear search',
     bookmarked: 'Bookmarked',
     topic: 'Topic',

@@ -22,6 +22,7 @@ export const common = {
     weekdayAndDate: 'EEEE, MMMM d',
     weekdayAndFullDate: 'EEE, MMM d, yyyy',
     monthAndDay: 'MMM d',
+    numericMonthAndDay: 'M/d',
     date: 'MMM d, yyyy',
     dateAndTime: 'MMM d, yyyy, HH:mm',
     monthAndYear: 'MMMM yyyy',

@@ -15,10 +15,12 @@ export const home = {
   pastExam: {
     message: 'Your exam date has passed. Set a new one to get a plan for it.',
     action: 'Set a new date',
+    finish: 'I’ve taken it',
   },
   done: {
-    dueToday_one: '{{count}} review is left today, if you have time.',
-    dueToday_other: '{{count}} reviews are left today, if you have time.',
+    challengeLeft: 'Only the challenge is left',
+    dueShortly_one: '{{count}} missed question is back for review in a few minutes.',
+    dueShortly_other: '{{count}} missed questions are back for review in a few minutes.',
     dueTomorrow_one: 'Next review: {{count}} question tomorrow.',
     dueTomorrow_other: 'Next review: {{count}} questions tomorrow.',
     dueLater_one: 'Next review: {{count}} question on {{date}}.',
@@ -28,9 +30,10 @@ export const home = {
     takeMock: 'Try a mock exam',
   },
   review: {
-    due: 'due',
-    new: 'new',
+    due: { prefix: '', suffix: 'due' },
+    new: { prefix: '', suffix: 'new' },
     start: 'Start review',
+    startSecondary: 'Start review',
   },
   challenge: {
     title: 'Daily challenge',

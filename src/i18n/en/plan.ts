@@ -1,14 +1,16 @@
 export const plan = {
   title: 'Exam plan',
   todayTitle: 'Today’s plan',
+  reviewOptional: 'Until the exam, reviews are optional.',
   sentences: {
-    review_one: 'Review {{count}} question today, about {{minutes}} min.',
-    review_other: 'Review {{count}} questions today, about {{minutes}} min.',
-    learn_one: 'Learn {{count}} new question today, about {{minutes}} min.',
-    learn_other: 'Learn {{count}} new questions today, about {{minutes}} min.',
-    practice_one: 'Practise the question that adds most to your exam score, about {{minutes}} min.',
+    review_one: 'Review {{count}} question today, about {{minutes}}\u00a0min.',
+    review_other: 'Review {{count}} questions today, about {{minutes}}\u00a0min.',
+    learn_one: 'Learn {{count}} new question today, about {{minutes}}\u00a0min.',
+    learn_other: 'Learn {{count}} new questions today, about {{minutes}}\u00a0min.',
+    practice_one:
+      'Practise the question that adds most to your exam score, about {{minutes}}\u00a0min.',
     practice_other:
-      'Practise the {{count}} questions that add most to your exam score, about {{minutes}} min.',
+      'Practise the {{count}} questions that add most to your exam score, about {{minutes}}\u00a0min.',
     done: 'Today’s plan is done',
   },
   countdown: {
@@ -29,7 +31,7 @@ export const plan = {
     needsDate: 'Pick an exam date to practise the questions that add most to your score that day.',
     start: 'Start exam-day practice',
     dailyGoal: 'Daily goal',
-    dailyGoalDetail: 'Answers a day',
+    dailyGoalDetail: 'Questions a day',
   },
   pace: {
     warning_one: 'At {{pace}} new a day, {{count}} question will still be unseen on exam day.',
@@ -39,7 +41,7 @@ export const plan = {
     noFix: 'The plan starts with those that count most.',
     raiseNewLimit: 'Raise to {{newPerDay}} new a day',
     raiseDailyGoal: 'Raise the daily goal to {{dailyGoal}}',
-    raiseBoth: 'Raise to {{newPerDay}} new and {{dailyGoal}} answers a day',
+    raiseBoth: 'Raise to {{newPerDay}} new and {{dailyGoal}} in all a day',
     raised: 'New limit {{newPerDay}}, daily goal {{dailyGoal}}',
   },
   readiness: {
@@ -65,7 +67,7 @@ export const plan = {
     title: 'How is this calculated?',
     seen: {
       title: 'Questions you have studied',
-      body: 'Each counts by how likely you are to remember it today, plus the chance of a lucky guess. It fades with time and recovers when you review.',
+      body: 'Each counts by how likely you are to remember it today, plus the chance of a lucky guess. It fades with time and recovers when you review. A question that you last got wrong counts as a guess.',
     },
     unseen: {
       title: 'Questions you have not studied',

@@ -55,6 +55,8 @@ export const settings = {
     version: 'Version {{version}}',
   },
   officialInfo: {
+    openSite: 'Open the official site',
+    openSiteFailed: 'Could not open the browser. The address is {{url}}',
     title: 'Official information',
     unofficial: {
       title: 'This app is unofficial',

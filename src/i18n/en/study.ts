@@ -16,8 +16,8 @@ export const study = {
   interval_one: '{{count}} day',
   interval_other: '{{count}} days',
   ratingLabel: '{{rating}}, next review in {{interval}}',
-  repeatsInSession: 'It comes back in this session',
-  repeatsToday: 'It comes back in today’s review',
+  repeatsInSession: 'You’ll see it again soon',
+  addedToReview: 'Added to your reviews',
   scheduleUnchanged: 'Already learned today',
   next: 'Next',
   summary: {
@@ -27,6 +27,7 @@ export const study = {
     answered: 'Answered',
     accuracy: 'Accuracy',
     missedTitle: 'Questions you missed',
+    retryMissed: 'Try these again',
     challengeTitle: 'Challenge complete!',
     streakUnit: 'day streak',
     firstDayMessage: 'Day one is done. Five more questions tomorrow make it two.',

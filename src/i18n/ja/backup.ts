@@ -9,7 +9,7 @@ export const backup: JapaneseTable<typeof english> = {
     detail: '記録と設定を書き出す',
     running: 'バックアップを作成中…',
     tooLarge:
-      '学習記録がバックアップの上限（{{megabytes}}MB）を超えています。記録には手を加えていません。',
+      '学習記録がバックアップの上限（{{megabytes}}MB）を超えています。記録はそのまま残っています。',
     failed:
       'バックアップを書き出せませんでした。記録は変更していません。端末の空き容量を確認して、もう一度お試しください。',
   },
@@ -33,7 +33,7 @@ export const backup: JapaneseTable<typeof english> = {
       answerCount: '解答数',
       mockCount: '模擬試験',
       bookmarkCount: 'ブックマーク',
-      bestStreak: '最長連続日数',
+      bestStreak: '連続日数のベスト',
     },
     comparedRow: '{{label}}：現在{{current}}、復元後{{backup}}',
     backupRow: '{{label}}：復元後{{backup}}',

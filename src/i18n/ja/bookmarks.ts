@@ -3,7 +3,7 @@ import type { JapaneseTable } from '../japaneseTable';
 
 export const bookmarks: JapaneseTable<typeof english> = {
   practise: 'まとめて解く',
-  savedCount_other: '{{count}}問を保存中',
+  savedCount_other: '保存した問題 {{count}}問',
   savedMessage: 'タップで解説を読めます。',
   removeLabel: 'ブックマークを外す：{{stem}}',
   removed: 'ブックマークを外しました',
@@ -15,7 +15,8 @@ export const bookmarks: JapaneseTable<typeof english> = {
   answerStatus: { unseen: '未解答', missed: 'ミスあり', correct: '正解' },
   search: {
     label: 'すべての問題を検索',
-    placeholder: '検索',
+    placeholder: '例：回帰、SQL',
+    practise: '{{total}}問をまとめて解く',
     clear: '入力を消す',
     bookmarked: 'ブックマーク',
     topic: 'トピック',
@@ -24,7 +25,7 @@ export const bookmarks: JapaneseTable<typeof english> = {
     noResults: {
       title: '見つかりませんでした',
       query: {
-        message: 'キーワードを減らすか、別の言葉で試してください。',
+        message: '漢字やカタカナに変換するか、\n別の言葉で試してください。',
         action: 'すべての問題を見る',
       },
       filters: { message: 'この絞り込みに合う問題はありません。', action: '絞り込みを解除' },

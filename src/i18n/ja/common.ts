@@ -23,6 +23,7 @@ export const common: JapaneseTable<typeof english> = {
     weekdayAndDate: 'M月d日（E）',
     weekdayAndFullDate: 'yyyy年M月d日（E）',
     monthAndDay: 'M月d日',
+    numericMonthAndDay: 'M/d',
     date: 'yyyy年M月d日',
     dateAndTime: 'yyyy年M月d日 HH:mm',
     monthAndYear: 'yyyy年M月',

@@ -2,7 +2,7 @@ import type { heatmap as english } from '../en/heatmap';
 import type { JapaneseTable } from '../japaneseTable';
 
 export const heatmap: JapaneseTable<typeof english> = {
-  mockShare: '模擬試験の{{percent}}%',
+  mockShare: '出題比率 {{percent}}%',
   cellLabel: '{{topic}}、正答率{{percent}}%、{{band}}',
   unansweredCellLabel: '{{topic}}、未解答',
   bands: {
@@ -25,7 +25,7 @@ export const heatmap: JapaneseTable<typeof english> = {
     action: '学習を始める',
   },
   weak: {
-    title_other: '苦手なトピック {{count}}件',
+    title_other: '要対策のトピック {{count}}件',
     message: '最優先：{{topic}}（{{percent}}%）',
     action: '苦手をまとめて特訓',
   },

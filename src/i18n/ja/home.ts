@@ -5,7 +5,7 @@ export const home: JapaneseTable<typeof english> = {
   greetings: { morning: 'おはようございます', afternoon: 'こんにちは', evening: 'こんばんは' },
   disclaimer: {
     message:
-      'Teichakuは非公式アプリで、試験の主催団体とは関係ありません。最新の試験情報は公式サイトでご確認ください。',
+      'Teichakuは非公式アプリで、試験の実施団体とは関係ありません。最新の試験情報は公式サイトでご確認ください。',
     dismiss: 'お知らせを閉じる',
   },
   examChip: {
@@ -15,11 +15,13 @@ export const home: JapaneseTable<typeof english> = {
     past: '試験日を過ぎました',
   },
   pastExam: {
-    message: '試験日を過ぎました。次の試験日を決めると、その日に合わせて計画を立てます。',
-    action: '次の試験日を決める',
+    message: '試験おつかれさまでした。次も受ける場合は、試験日を設定しましょう。',
+    action: '試験日を決める',
+    finish: '受験を終えた',
   },
   done: {
-    dueToday_other: '余裕があれば、今日の復習があと{{count}}問あります。',
+    challengeLeft: 'あとはチャレンジだけ',
+    dueShortly_other: '間違えた{{count}}問は、少しあとで復習できます。',
     dueTomorrow_other: '次の復習：明日・{{count}}問',
     dueLater_other: '次の復習：{{date}}・{{count}}問',
     nothingScheduled: '復習の予定はまだありません。',
@@ -27,9 +29,10 @@ export const home: JapaneseTable<typeof english> = {
     takeMock: '模擬試験で力試し',
   },
   review: {
-    due: '復習',
-    new: '新規',
-    start: '復習を始める',
+    due: { prefix: '復習', suffix: '問' },
+    new: { prefix: '新規', suffix: '問' },
+    start: '学習を始める',
+    startSecondary: '復習する',
   },
   challenge: {
     title: '今日のチャレンジ',

@@ -4,10 +4,11 @@ import type { JapaneseTable } from '../japaneseTable';
 export const plan: JapaneseTable<typeof english> = {
   title: '学習計画',
   todayTitle: '今日の計画',
+  reviewOptional: '試験までは、直前対策だけで大丈夫です。',
   sentences: {
-    review_other: '今日の復習は{{count}}問、約{{minutes}}分です。',
-    learn_other: '今日は新しい問題を{{count}}問、約{{minutes}}分です。',
-    practice_other: '本番の得点がいちばん伸びる{{count}}問を、約{{minutes}}分で解きましょう。',
+    review_other: '今日は{{count}}問（約{{minutes}}分）です。',
+    learn_other: '今日は新規{{count}}問（約{{minutes}}分）です。',
+    practice_other: '得点アップにつながる{{count}}問（約{{minutes}}分）',
     done: '今日の計画は完了です',
   },
   countdown: {
@@ -17,34 +18,35 @@ export const plan: JapaneseTable<typeof english> = {
     today: 'いよいよ本番です',
     past: '次の試験日は？',
     pastDetail: '{{date}}は過ぎました。',
-    clear: '解除',
-    clearLabel: '試験日を解除',
+    clear: '日付を消す',
+    clearLabel: '試験の日付を消す',
   },
   practice: {
     title: '直前対策',
     description:
-      '試験当日の得点がいちばん伸びる問題を選んで出題します。復習より効果的な日は、計画でおすすめします。',
+      '試験当日の得点がいちばん伸びる問題を選んで出題します。試験が近づくと、ホームでおすすめします。',
     needsDate: '試験日を選ぶと、当日の得点がいちばん伸びる問題を解けるようになります。',
     start: '直前対策を始める',
     dailyGoal: '1日の目標',
     dailyGoalDetail: '解く問題の数',
   },
   pace: {
-    warning_other: '新規が1日{{pace}}問のペースでは、試験日に{{count}}問が未学習のまま残ります。',
+    warning_other:
+      '新規が1日{{pace}}問のペースでは、試験日までに{{count}}問が未学習のまま残ります。',
     fullFix: 'ペースを上げれば間に合います。',
     partialFix: 'ペースを上限まで上げると、残りは{{count}}問になります。',
     noFix: '得点につながる問題から順に出題します。',
     raiseNewLimit: '新規を1日{{newPerDay}}問にする',
     raiseDailyGoal: '1日の目標を{{dailyGoal}}問にする',
     raiseBoth: '新規{{newPerDay}}問・目標{{dailyGoal}}問にする',
-    raised: '新規は1日{{newPerDay}}問、目標は{{dailyGoal}}問にしました',
+    raised: '学習ペースを変更しました',
   },
   readiness: {
     caption: '予想',
     gaugeLabel: '予想スコア{{percent}}%、合格ライン{{passLine}}%',
     pendingGaugeLabel: '予想スコアはまだありません',
-    below_other: '合格ラインまで\nあと{{count}}点',
-    above_other: '合格ラインを\n{{count}}点上回る見込み',
+    below_other: '合格ラインまで\nあと{{count}}ポイント',
+    above_other: '合格ラインより\n{{count}}ポイント上',
     level: '合格ラインに到達',
     largestGain: '伸びしろ：{{topic}}',
     drill: '特訓する',
@@ -59,7 +61,7 @@ export const plan: JapaneseTable<typeof english> = {
     title: '予想スコアの計算方法',
     seen: {
       title: '学習した問題',
-      body: '今日の時点で覚えている見込みに、勘で当たる分を足して数えます。日がたつと下がり、復習すると戻ります。',
+      body: '今日の時点で覚えている見込みに、勘で当たる分を足して数えます。日がたつと下がり、復習すると戻ります。前回間違えた問題は、勘で当たる分だけを数えます。',
     },
     unseen: {
       title: 'まだ学習していない問題',
@@ -67,7 +69,7 @@ export const plan: JapaneseTable<typeof english> = {
     },
     weights: {
       title: '分野ごとの配点',
-      body: '模擬試験と同じ比率で合計します。目盛りは合格ラインの{{passLine}}%で、このアプリ独自の目安です。',
+      body: '模擬試験と同じ比率で合計します。ゲージの印は合格ライン（{{passLine}}%）で、このアプリ独自の目安です。',
     },
     caveat:
       'このアプリの{{questionCount}}問を解いた場合の予想です。本番では別の問題が出るため、合否を予測するものではありません。',

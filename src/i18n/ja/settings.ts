@@ -17,7 +17,7 @@ export const settings: JapaneseTable<typeof english> = {
   reminder: {
     title: 'リマインダー',
     switch: '毎日お知らせする',
-    switchDetail: 'チャレンジ完了の日はお休み',
+    switchDetail: 'チャレンジ達成日は通知なし',
     time: '通知の時刻',
     permissionDenied:
       '通知が許可されていません。端末の設定で許可してから、もう一度オンにしてください。',
@@ -57,6 +57,8 @@ export const settings: JapaneseTable<typeof english> = {
   },
   officialInfo: {
     title: '公式情報について',
+    openSite: '公式サイトを開く',
+    openSiteFailed: 'ブラウザを開けませんでした。{{url}} をご覧ください。',
     unofficial: {
       title: '非公式のアプリです',
       body: 'Teichakuは、データサイエンティスト検定（DS検定）リテラシーレベルの学習用アプリです。試験の実施団体とは関係がなく、公認も受けていません。',

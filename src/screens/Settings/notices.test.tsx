@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { openTab, pressButton, renderApp } from '../../../test/renderApp';
 import { renderSettings } from '../../../test/settingsActions';
@@ -21,6 +22,16 @@ it.each([
   await pressButton(rowName);
 
   expect(screen.getByText(CREDIT)).toBeOnTheScreen();
+});
+
+it('opens the official site in the browser', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await renderSettings();
+  await pressButton('Official information');
+
+  await pressButton('Open the official site');
+
+  expect(openUrl).toHaveBeenCalledWith('https://www.datascientist.or.jp/');
 });
 
 it('discloses that the pass line is an estimate', async () => {

@@ -30,7 +30,7 @@ async function openSearch() {
 }
 
 async function typeQuery(query) {
-  fireEvent.changeText(screen.getByPlaceholderText('Search'), query);
+  fireEvent.changeText(screen.getByPlaceholderText('Try regression or SQL'), query);
   await waitUntilIdle();
 }
 
@@ -75,7 +75,7 @@ describe('the query', () => {
 
     await pressButton('Clear search');
 
-    expect(screen.getByPlaceholderText('Search')).toHaveDisplayValue('');
+    expect(screen.getByPlaceholderText('Try regression or SQL')).toHaveDisplayValue('');
   });
 
   it('is kept after a visit to an explanation', async () => {

@@ -78,7 +78,7 @@ export function SearchScreen(): ReactElement {
               <Button
                 variant="accent"
                 icon={Play}
-                label={t('bookmarks.practise')}
+                label={t('bookmarks.search.practise', { total: questions.length })}
                 onPress={startPractice}
               />
             )}

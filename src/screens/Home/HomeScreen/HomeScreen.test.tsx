@@ -30,7 +30,7 @@ describe('on a fresh install', () => {
   it('follows the language of the phone', async () => {
     await renderApp({ locale: 'ja-JP' });
 
-    expect(screen.getByRole('button', { name: '復習を始める' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '学習を始める' })).toBeOnTheScreen();
   });
 });
 

@@ -23,12 +23,16 @@ export function HomeScreen(): ReactElement {
   const isMockRunning = useFocusedSelector(selectRunningMock) !== null;
   const { action, examDateState, paceWarning } = plan;
   return (
-    <TabScreen>
+    // A running exam moves to the top, and a new key scrolls there.
+    <TabScreen key={String(isMockRunning)}>
       <HomeHeader countdown={plan} />
       {isMockRunning && <MockCard />}
       <TodayCard action={action} />
       {/* A notice that closes moves the next card under the finger. */}
-      <TapGuard contentKey={`${paceWarning === null} ${disclaimerDismissed}`} style={styles.cards}>
+      <TapGuard
+        contentKey={`${paceWarning === null} ${examDateState} ${disclaimerDismissed}`}
+        style={styles.cards}
+      >
         {paceWarning !== null && <PaceNotice warning={paceWarning} />}
         {examDateState === 'past' && <PastExamNotice />}
         {!disclaimerDismissed && <DisclaimerBanner />}

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, readSavedData, renderApp, resumeApp } from '../../../../test/renderApp';
+import {
+  getButton,
+  pressButton,
+  readSavedData,
+  renderApp,
+  resumeApp,
+} from '../../../../test/renderApp';
 import { completeQuestion } from '../../../../test/studyActions';
 import { parseLocalTime, setTimeZone } from '../../../../test/time';
 
@@ -8,10 +14,6 @@ async function openExamPlan(options = {}) {
   const services = await renderApp(options);
   await pressButton(/^(Set exam date|Exam |試験日を設定)/);
   return services;
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 async function readExamDate(services) {

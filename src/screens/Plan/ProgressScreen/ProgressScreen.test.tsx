@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProgress, buildReviewCard, NOW } from '../../../../test/builders';
-import { pressButton, renderApp } from '../../../../test/renderApp';
+import { getButton, pressButton, renderApp } from '../../../../test/renderApp';
 import { completeQuestion } from '../../../../test/studyActions';
 import { DAY_MS } from '../../../../test/time';
 import { questionBank } from '../../../content';
@@ -14,10 +14,6 @@ const DAILY_TOTALS = {
 async function openProgress(cards = []) {
   await renderApp({ progress: buildProgress({ cards, dailyTotals: DAILY_TOTALS }) });
   await pressButton('Progress');
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 it('replaces the empty state after the first answer', async () => {

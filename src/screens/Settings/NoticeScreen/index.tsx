@@ -11,12 +11,16 @@ import { PASS_LINE_PERCENT } from '../../../domain/mockExam/mockAttempt';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { NOTICE_SECTIONS } from './notices';
+import { OfficialSiteButton } from './OfficialSiteButton';
 
 export function NoticeScreen({ route }: RootScreenProps<'Notice'>): ReactElement {
   const { t } = useTranslation();
   const { noticeId } = route.params;
   return (
-    <StackScreen header={<ScreenHeader title={t(`settings.${noticeId}.title`)} />}>
+    <StackScreen
+      header={<ScreenHeader title={t(`settings.${noticeId}.title`)} />}
+      footer={noticeId === 'officialInfo' ? <OfficialSiteButton /> : undefined}
+    >
       {NOTICE_SECTIONS[noticeId].map(({ icon, textKey }) => (
         <Card key={textKey}>
           <View style={styles.header}>

@@ -10,12 +10,10 @@ import { CHOICE_COUNT } from '../../../domain/questions/question';
 import { useLocalize } from '../../../i18n';
 import type { RootScreenProps } from '../../../navigation/types';
 
-const UNANSWERED = { choiceOrder: range(CHOICE_COUNT), chosenIndex: null };
-
 /** The explanation panel of one question, outside a session. */
 export function QuestionDetailScreen({ route }: RootScreenProps<'QuestionDetail'>): ReactElement {
   const localize = useLocalize();
-  const { questionId, answer = UNANSWERED } = route.params;
+  const { questionId, chosenIndex = null, choiceOrder = range(CHOICE_COUNT) } = route.params;
   const question = questionBank.getQuestion(questionId);
   return (
     <StackScreen
@@ -28,8 +26,8 @@ export function QuestionDetailScreen({ route }: RootScreenProps<'QuestionDetail'
     >
       <QuestionView
         question={question}
-        choiceOrder={answer.choiceOrder}
-        chosenIndex={answer.chosenIndex}
+        choiceOrder={choiceOrder}
+        chosenIndex={chosenIndex}
         isRevealed
       />
     </StackScreen>

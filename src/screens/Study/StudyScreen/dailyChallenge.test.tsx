@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProgress } from '../../../../test/builders';
+import { addAnswer, buildProgress } from '../../../../test/builders';
 import {
   advanceTime,
   pressButton,
@@ -9,7 +9,11 @@ import {
   renderApp,
   resumeApp,
 } from '../../../../test/renderApp';
-import { completeQuestion, completeQuestions } from '../../../../test/studyActions';
+import {
+  completeQuestion,
+  completeQuestions,
+  getShownQuestion,
+} from '../../../../test/studyActions';
 import { MINUTE_MS, parseLocalTime, setTimeZone } from '../../../../test/time';
 
 const QUESTION_IDS = ['sql-01', 'sql-02', 'sql-03', 'sql-04', 'sql-05'];
@@ -73,6 +77,33 @@ it('celebrates the fifth answer, even a wrong one', async () => {
 
   expect(screen.getByRole('heading', { name: 'Challenge complete!' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Sunday, January 10: challenge done')).toBeOnTheScreen();
+});
+
+describe('the summary of a resumed challenge', () => {
+  async function finishAfterOneEarlierMiss() {
+    const progress = QUESTION_IDS.slice(0, 4).reduce(
+      (answered, id) => addAnswer(answered, id, { source: 'daily', correct: id !== 'sql-01' }),
+      buildProgress({ dailyChallenge: buildChallenge('2027-01-10', 0) }),
+    );
+    await renderApp({ progress });
+    await pressButton('Resume the daily challenge');
+    await completeQuestion();
+  }
+
+  it('counts all five answers', async () => {
+    await finishAfterOneEarlierMiss();
+
+    expect(screen.getByLabelText('Answered: 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Accuracy: 80%')).toBeOnTheScreen();
+  });
+
+  it('offers the earlier miss again', async () => {
+    await finishAfterOneEarlierMiss();
+
+    await pressButton('Try these again');
+
+    expect(getShownQuestion().id).toBe('sql-01');
+  });
 });
 
 describe('the streak', () => {

@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
+  getButton,
+  getTab,
   pressButton,
   readSavedData,
   renderApp,
@@ -59,4 +61,22 @@ it('leaves the first question unanswered after two taps on Start review', async 
   await tapTwice(screen.getByRole('button', { name: 'Start review' }), getFirstChoice);
 
   expect(await readLogCount(services)).toBe(0);
+});
+
+it('stays on Home when the second tap after closing a session lands on a tab', async () => {
+  await renderApp();
+  await pressButton('Start review');
+
+  await tapTwice(getButton('End session'), () => getTab('Heatmap'));
+
+  expect(getTab('Home')).toBeSelected();
+});
+
+it('stays on Home when the second tap after closing a sheet lands on a tab', async () => {
+  await renderApp();
+  await pressButton('How is this calculated?');
+
+  await tapTwice(getButton('Close'), () => getTab('Heatmap'));
+
+  expect(getTab('Home')).toBeSelected();
 });

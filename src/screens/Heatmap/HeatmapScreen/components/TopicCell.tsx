@@ -40,12 +40,18 @@ export function TopicCell({ accuracy, onPress }: TopicCellProps): ReactElement {
         <AppText variant="caption" style={[styles.name, { color }]}>
           {name}
         </AppText>
-        <AppText variant="heading" font="figures" style={{ color }}>
+        {/* One or two attempts say little, so a grey cell does not stress its percentage. */}
+        <AppText
+          variant="heading"
+          weight={band === 'grey' ? 'regular' : 'bold'}
+          font="figures"
+          style={{ color }}
+        >
           {formatPercent(percent)}
         </AppText>
         <Svg width="100%" height={METER_HEIGHT}>
           <Rect {...meterProps} width="100%" opacity={0.14} />
-          <Rect {...meterProps} width={`${percent ?? 0}%`} opacity={0.7} />
+          {band !== 'grey' && <Rect {...meterProps} width={`${percent}%`} opacity={0.7} />}
         </Svg>
       </View>
     </Touchable>

@@ -5,25 +5,31 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/atoms/AppText';
 import { IconBadge } from '../../../../components/atoms/IconBadge';
-import { PlanSentence } from '../../../../components/organisms/PlanSentence';
 import { getStartOfDate } from '../../../../domain/time/localDate';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
+import { selectCurrentChallenge } from '../../../../store/challengeSelectors';
 import { selectNextReviewDay } from '../../../../store/progressSelectors';
+import { selectReviewQueue } from '../../../../store/selectors';
 import { spacing } from '../../../../theme';
 
 function useNextReviewMessage(): string {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const day = useFocusedSelector(selectNextReviewDay);
+  const { dueIds } = useFocusedSelector(selectReviewQueue);
+  // A finished plan leaves reviews due only while it recommends exam-day practice.
+  if (dueIds.length > 0) {
+    return t('plan.reviewOptional');
+  }
   if (day === null) {
     return t('home.done.nothingScheduled');
   }
   const count = day.dueCount;
   switch (day.dayOffset) {
     case 0:
-      return t('home.done.dueToday', { count });
+      return t('home.done.dueShortly', { count });
     case 1:
       return t('home.done.dueTomorrow', { count });
     default:
@@ -35,13 +41,17 @@ function useNextReviewMessage(): string {
 }
 
 export function DoneSummary(): ReactElement {
+  const { t } = useTranslation();
+  const isChallengeOpen = !useFocusedSelector(selectCurrentChallenge)?.completed;
   const nextReviewMessage = useNextReviewMessage();
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       {!isLargeText && <IconBadge icon={Check} color="onAccent" background="accent" />}
       <View style={styles.texts}>
-        <PlanSentence role="heading" variant="stem" color="onNavy" />
+        <AppText role="heading" variant="stem" color="onNavy">
+          {t(isChallengeOpen ? 'home.done.challengeLeft' : 'plan.sentences.done')}
+        </AppText>
         <AppText variant="note" color="onNavySecondary">
           {nextReviewMessage}
         </AppText>

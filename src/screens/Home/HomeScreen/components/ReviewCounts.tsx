@@ -9,41 +9,43 @@ import { spacing } from '../../../../theme';
 
 interface CountProps {
   count: number;
-  label: string;
+  kind: 'due' | 'new';
   compact: boolean;
-  testID: string;
 }
 
-function Count({ count, label, compact, testID }: CountProps): ReactElement {
+/** English puts the name after the number; Japanese puts it before, and a counter word after. */
+function Count({ count, kind, compact }: CountProps): ReactElement {
+  const { t } = useTranslation();
+  const prefix = t(`home.review.${kind}.prefix`);
+  const suffix = t(`home.review.${kind}.suffix`);
+  const labelProps = { variant: compact ? 'caption' : 'body', color: 'onNavy' } as const;
   return (
-    <View accessible role="group" aria-label={`${count} ${label}`} style={styles.count}>
-      <AppText testID={testID} variant={compact ? 'stem' : 'display'} font="figures" color="onNavy">
+    <View
+      accessible
+      role="group"
+      aria-label={`${prefix} ${count} ${suffix}`.trim()}
+      style={styles.count}
+    >
+      {prefix !== '' && <AppText {...labelProps}>{prefix}</AppText>}
+      <AppText
+        testID={`${kind}-count`}
+        variant={compact ? 'stem' : 'display'}
+        font="figures"
+        color="onNavy"
+      >
         {count}
       </AppText>
-      <AppText variant={compact ? 'caption' : 'body'} color="onNavy">
-        {label}
-      </AppText>
+      <AppText {...labelProps}>{suffix}</AppText>
     </View>
   );
 }
 
 export function ReviewCounts({ compact = false }: { compact?: boolean }): ReactElement {
-  const { t } = useTranslation();
   const { dueIds, newIds } = useFocusedSelector(selectReviewQueue);
   return (
     <View style={[styles.counts, compact && styles.compactCounts]}>
-      <Count
-        testID="due-count"
-        count={dueIds.length}
-        label={t('home.review.due')}
-        compact={compact}
-      />
-      <Count
-        testID="new-count"
-        count={newIds.length}
-        label={t('home.review.new')}
-        compact={compact}
-      />
+      <Count kind="due" count={dueIds.length} compact={compact} />
+      <Count kind="new" count={newIds.length} compact={compact} />
     </View>
   );
 }

@@ -44,6 +44,9 @@ export function TodayCard({ action }: { action: PlanAction }): ReactElement {
               {t('plan.todayTitle')}
             </AppText>
             <PlanSentence variant="label" color="onNavy" />
+            <AppText variant="caption" color="onNavySecondary">
+              {t('plan.reviewOptional')}
+            </AppText>
           </View>
           <PracticeButton variant="accent" />
           <SecondaryReview />

@@ -21,8 +21,8 @@ export function LeaveDialog({
       message={t('mock.leaveDialog.message')}
       actions={[
         { label: t('mock.leaveDialog.continueLater'), onPress: onContinueLater },
-        { label: t('mock.leaveDialog.discard'), variant: 'danger', onPress: onDiscard },
-        { label: t('mock.exam.backToExam'), variant: 'text', onPress: onDismiss },
+        { label: t('mock.exam.backToExam'), variant: 'tinted', onPress: onDismiss },
+        { label: t('mock.leaveDialog.discard'), variant: 'dangerText', onPress: onDiscard },
       ]}
       onDismiss={onDismiss}
     />

@@ -9,6 +9,7 @@ import { LegendItem } from '../../../../components/molecules/LegendItem';
 import { StatRow } from '../../../../components/molecules/StatRow';
 import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import { useFormatDate } from '../../../../i18n';
 import type { MockHistoryEntry } from '../../../../store/mockSelectors';
 import { spacing, useTheme } from '../../../../theme';
 import { PASS_LINE_STROKE, TrendPlot } from './TrendPlot';
@@ -21,6 +22,7 @@ const LEGEND_LINE_WIDTH = 23;
 export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const formatDate = useFormatDate();
   const pointCount = POINT_COUNTS[useIsLargeText() ? 'largeText' : 'normalText'];
   const recentEntries = history.slice(0, pointCount).reverse();
   const label = t('mock.history.trendLabel', {
@@ -51,18 +53,19 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
         </View>
         <TrendPlot scores={recentEntries} />
         <View style={styles.scores}>
-          {recentEntries.map(({ id, percent }) => (
-            <AppText
-              key={id}
-              variant="caption"
-              weight="bold"
-              font="figures"
-              color="onNavy"
-              centered
-              style={styles.score}
-            >
-              {`${percent}%`}
-            </AppText>
+          {recentEntries.map(({ id, percent, submittedAt }) => (
+            <View key={id} style={styles.score}>
+              <AppText
+                variant="caption"
+                weight="bold"
+                font="figures"
+                color="onNavy"
+                centered
+              >{`${percent}%`}</AppText>
+              <AppText variant="caption" font="figures" color="onNavySecondary" centered>
+                {formatDate(submittedAt, 'numericMonthAndDay')}
+              </AppText>
+            </View>
           ))}
         </View>
       </NavyCard>

@@ -26,7 +26,7 @@ export const MissedQuestionRow = memo(({ item }: { item: MissedItem }): ReactEle
       detailLabel={answerText}
       question={question}
       onPress={() =>
-        navigation.navigate('QuestionDetail', { questionId, answer: { choiceOrder, chosenIndex } })
+        navigation.navigate('QuestionDetail', { questionId, choiceOrder, chosenIndex })
       }
     >
       <AppText

@@ -11,7 +11,7 @@ import { ScoreGauge } from '../../../../components/molecules/ScoreGauge';
 import type { MockResult } from '../../../../domain/mockExam/mockResult';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
-import { formatDuration } from '../../../../i18n/formatDuration';
+import { splitDuration } from '../../../../i18n/formatDuration';
 import { contentColumn, createThemedStyles, spacing } from '../../../../theme';
 import { formatFraction, formatPointGap, formatQuestionGap } from '../resultText';
 
@@ -23,7 +23,7 @@ export function ScoreHero({ result }: { result: MockResult }): ReactElement {
   const styles = useStyles();
   const formatDate = useFormatDate();
   const isLargeText = useIsLargeText();
-  const { score, isTimedOut } = result;
+  const { score, isTimedOut, blankCount } = result;
   return (
     <View style={styles.hero}>
       <View style={styles.overscroll} />
@@ -55,8 +55,11 @@ export function ScoreHero({ result }: { result: MockResult }): ReactElement {
           <Tag
             {...TAG_COLORS}
             icon={Timer}
-            label={t('mock.result.timeUsed', { duration: formatDuration(result.usedSec) })}
+            label={t('mock.result.timeUsed', splitDuration(result.usedSec))}
           />
+          {blankCount > 0 && (
+            <Tag {...TAG_COLORS} label={t('mock.result.blanks', { blankCount })} />
+          )}
           {isTimedOut && (
             <Tag
               color="onAccent"

@@ -9,7 +9,7 @@ import type { MockResult } from '../../../../domain/mockExam/mockResult';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useServices } from '../../../../hooks/useServices';
 import { useFormatDate } from '../../../../i18n';
-import { formatDuration } from '../../../../i18n/formatDuration';
+import { splitDuration } from '../../../../i18n/formatDuration';
 import { reportError } from '../../../../store/errorThunks';
 import { useAreaName } from '../hooks/useAreaName';
 import { formatFraction, formatPointGap } from '../resultText';
@@ -29,7 +29,7 @@ export function ShareButton({ result }: { result: MockResult }): ReactElement {
       t('mock.share.heading', { date: formatDate(result.submittedAt, 'date') }),
       t('mock.scoreSummary', { ...result.score }),
       formatPointGap(result.score, t),
-      t('mock.result.timeUsed', { duration: formatDuration(result.usedSec) }),
+      t('mock.result.timeUsed', splitDuration(result.usedSec)),
       '',
       ...result.areaScores.map(
         ({ area, score }) => `${getAreaName(area)}: ${formatFraction(score)}`,

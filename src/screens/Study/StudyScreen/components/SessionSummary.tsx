@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +11,12 @@ import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { StatRow } from '../../../../components/molecules/StatRow';
 import { StackScreen } from '../../../../components/templates/StackScreen';
 import { questionBank } from '../../../../content';
+import type { ReviewLog } from '../../../../domain/progress/reviewLog';
 import { countCorrect, toPercent } from '../../../../domain/statistics/accuracy';
-import type { StudyAnswer } from '../../../../domain/study/answer';
-import { getMissedAnswers, type StudySession } from '../../../../domain/study/session';
+import { getMissedLogs, getSessionLogs, type StudySession } from '../../../../domain/study/session';
+import { useAppSelector } from '../../../../hooks/useAppStore';
+import { useStartStudy } from '../../../../hooks/useStartStudy';
+import { selectProgress } from '../../../../store/selectors';
 import { spacing } from '../../../../theme';
 import { Celebration } from './Celebration';
 import { ChallengeCompletion } from './ChallengeCompletion';
@@ -22,16 +26,15 @@ import { UndoButton } from './UndoButton';
 export function SessionSummary({ session }: { session: StudySession }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const results = session.answers.map(({ log }) => log.correct);
-  const missedAnswers = getMissedAnswers(session);
+  const startStudy = useStartStudy();
+  const recentLogs = useAppSelector(state => selectProgress(state).recentLogs);
+  const logs = getSessionLogs(session, recentLogs);
+  const results = logs.map(log => log.correct);
+  const missedLogs = getMissedLogs(logs);
 
-  const openExplanation = (answer: StudyAnswer): void => {
-    const { questionId, chosenIndex } = answer.log;
-    const item = session.items[session.answers.indexOf(answer)];
-    navigation.navigate('QuestionDetail', {
-      questionId,
-      answer: item && { choiceOrder: item.choiceOrder, chosenIndex },
-    });
+  const openExplanation = ({ questionId, chosenIndex }: ReviewLog): void => {
+    const choiceOrder = session.items.find(item => item.questionId === questionId)?.choiceOrder;
+    navigation.navigate('QuestionDetail', { questionId, chosenIndex, choiceOrder });
   };
 
   return (
@@ -56,36 +59,47 @@ export function SessionSummary({ session }: { session: StudySession }): ReactEle
             background="accent"
             title={t('study.summary.title')}
             message={t(
-              missedAnswers.length === 0 ? 'study.summary.perfectMessage' : 'study.summary.message',
+              missedLogs.length === 0 ? 'study.summary.perfectMessage' : 'study.summary.message',
             )}
           />
         )}
-        {/* The figures of a resumed challenge would cover only part of it. */}
-        {session.priorAnswerCount === 0 && (
-          <StatRow
-            stats={[
-              { label: t('study.summary.answered'), value: String(results.length) },
-              {
-                label: t('study.summary.accuracy'),
-                value: `${toPercent(countCorrect(results), results.length)}%`,
-              },
-            ]}
-          />
-        )}
+        <StatRow
+          stats={[
+            { label: t('study.summary.answered'), value: String(results.length) },
+            {
+              label: t('study.summary.accuracy'),
+              value: `${toPercent(countCorrect(results), results.length)}%`,
+            },
+          ]}
+        />
       </View>
-      {missedAnswers.length > 0 && (
+      {missedLogs.length > 0 && (
         <View style={styles.missedList}>
           <SectionHeader
             title={t('study.summary.missedTitle')}
-            detail={t('common.questionCount', { count: missedAnswers.length })}
+            detail={t('common.questionCount', { count: missedLogs.length })}
           />
-          {missedAnswers.map(answer => (
+          {missedLogs.map(log => (
             <QuestionRow
-              key={answer.log.id}
-              question={questionBank.getQuestion(answer.log.questionId)}
-              onPress={() => openExplanation(answer)}
+              key={log.id}
+              question={questionBank.getQuestion(log.questionId)}
+              onPress={() => openExplanation(log)}
             />
           ))}
+          {/* A review has already repeated each of them until it was answered correctly. */}
+          {session.source !== 'review' && (
+            <Button
+              variant="tinted"
+              icon={RotateCcw}
+              label={t('study.summary.retryMissed')}
+              onPress={() =>
+                startStudy({
+                  kind: 'questions',
+                  questionIds: missedLogs.map(log => log.questionId),
+                })
+              }
+            />
+          )}
         </View>
       )}
     </StackScreen>

@@ -35,11 +35,11 @@ function getVerdict({ correct, chosenIndex }: ReviewLog): keyof typeof VERDICTS 
 
 function getHint(
   answer: StudyAnswer,
-): 'ratingPrompt' | 'scheduleUnchanged' | 'repeatsInSession' | 'repeatsToday' {
+): 'ratingPrompt' | 'scheduleUnchanged' | 'repeatsInSession' | 'addedToReview' {
   if (answer.log.correct) {
     return isRatable(answer) ? 'ratingPrompt' : 'scheduleUnchanged';
   }
-  return answer.log.source === 'review' ? 'repeatsInSession' : 'repeatsToday';
+  return answer.log.source === 'review' ? 'repeatsInSession' : 'addedToReview';
 }
 
 interface VerdictPanelProps {
@@ -70,37 +70,35 @@ export function VerdictPanel({
     <Reveal>
       <ScreenFooter background={background}>
         <View style={styles.heading}>
-          <View style={styles.verdict}>
-            <Icon icon={icon} size={24} color={color} />
-            <AppText role="heading" variant="stem" color={color} style={styles.title}>
+          <Icon icon={icon} size={28} color={color} />
+          <View style={styles.texts}>
+            <AppText role="heading" variant="stem" color={color}>
               {title}
             </AppText>
+            {!isLargeText && (
+              <AppText variant="caption" color={color}>
+                {t(`study.${getHint(answer)}`)}
+              </AppText>
+            )}
           </View>
           {!isLargeText && (
-            <AppText variant="caption" color={color}>
-              {t(`study.${getHint(answer)}`)}
-            </AppText>
+            <Button
+              variant="surface"
+              compact
+              icon={ArrowDown}
+              label={t('study.explanation')}
+              onPress={onShowExplanation}
+            />
           )}
         </View>
         {isRatable(answer) ? (
           <RatingButtons answer={answer} />
         ) : (
-          <View style={styles.buttons}>
-            {!isLargeText && (
-              <Button
-                variant="surface"
-                icon={ArrowDown}
-                label={t('study.explanation')}
-                onPress={onShowExplanation}
-              />
-            )}
-            <Button
-              testID="next-question"
-              label={t('study.next')}
-              onPress={() => dispatch(advanceSession())}
-              style={styles.nextButton}
-            />
-          </View>
+          <Button
+            testID="next-question"
+            label={t('study.next')}
+            onPress={() => dispatch(advanceSession())}
+          />
         )}
       </ScreenFooter>
     </Reveal>
@@ -108,16 +106,6 @@ export function VerdictPanel({
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-  verdict: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  nextButton: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
 });
