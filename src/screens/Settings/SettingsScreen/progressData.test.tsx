@@ -125,6 +125,16 @@ describe('export', () => {
     ).toHaveAccessibilityValue({ now: 100 });
   });
 
+  it('names a damaged log chunk as the cause of a failure', async () => {
+    const { storage } = await renderSettings(history);
+    const chunkKey = [...storage.values.keys()].find(key => key.startsWith('reviewLogs/'));
+    storage.values.set(chunkKey, '[{');
+
+    await runBackupTask(EXPORT_ROW);
+
+    expect(screen.getByText(/older history is damaged/)).toBeOnTheScreen();
+  });
+
   it('shows and reports a failure', async () => {
     const services = await renderSettings();
     jest.spyOn(services.sharing, 'shareFile').mockRejectedValue(new Error('Disk full'));
