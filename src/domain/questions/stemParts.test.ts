@@ -24,6 +24,12 @@ it('takes the last sentence as the prompt when none is a question', () => {
   });
 });
 
+it('does not end a sentence at the question mark of a blank', () => {
+  expect(splitEnglish('What goes in [ ? ] below?')).toEqual([
+    { text: 'What goes in [ ? ] below?', role: 'prompt' },
+  ]);
+});
+
 it('marks the negative phrase', () => {
   expect(splitEnglish('Which is NOT appropriate?')).toEqual([
     { text: 'Which is ', role: 'prompt' },

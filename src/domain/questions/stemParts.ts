@@ -7,8 +7,8 @@ export interface StemPart {
   role: 'context' | 'prompt' | 'negation';
 }
 
-/** After a sentence, unless a Japanese quotation continues. A decimal point has no space after it. */
-const SENTENCE_BOUNDARY = /(?<=。(?!」)|[.?]["”]?\s|\n)/;
+/** After a sentence, unless a Japanese quotation continues or no English sentence starts. */
+const SENTENCE_BOUNDARY = /(?<=。(?!」)|\n)|(?<=[.?]["”]?\s)(?=[A-Z\d"“])/;
 const PROMPT_ENDING = /(か。|\?)\s*$/;
 
 /** Splits `stem` by role, so that the context and the prompt can have different font weights. */
