@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { type ColorName, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type LucideIcon } from './Icon';
@@ -50,6 +51,8 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  // A large label needs the icon's room.
+  const hasRoomForIcon = !useIsLargeText();
   const { background, content } = touchableProps.disabled
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
@@ -64,7 +67,7 @@ export function Button({
         style,
       ]}
     >
-      {icon && <Icon icon={icon} color={content} size={compact ? 18 : 20} />}
+      {icon && hasRoomForIcon && <Icon icon={icon} color={content} size={compact ? 18 : 20} />}
       <AppText
         variant={compact ? 'note' : 'label'}
         weight="bold"

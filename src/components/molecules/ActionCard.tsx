@@ -26,11 +26,11 @@ export function ActionCard({
   actionLabel,
   onActionPress,
 }: ActionCardProps): ReactElement {
-  const showsIcons = !useIsLargeText();
+  const hasRoomForIcon = !useIsLargeText();
   return (
     <NavyCard>
       <View style={styles.summary}>
-        {showsIcons && <IconBadge icon={icon} color="accent" background="navyControl" />}
+        {hasRoomForIcon && <IconBadge icon={icon} color="accent" background="navyControl" />}
         <View style={styles.texts}>
           <AppText role="heading" variant="stem" color="onNavy">
             {title}
@@ -40,12 +40,7 @@ export function ActionCard({
           </AppText>
         </View>
       </View>
-      <Button
-        variant="accent"
-        icon={showsIcons ? Play : undefined}
-        label={actionLabel}
-        onPress={onActionPress}
-      />
+      <Button variant="accent" icon={Play} label={actionLabel} onPress={onActionPress} />
     </NavyCard>
   );
 }

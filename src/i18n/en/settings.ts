@@ -9,7 +9,7 @@ export const settings = {
     memoryTargetHelp:
       'A question comes back when your chance of remembering it falls to {{percent}}%. Higher means less forgetting but more reviews. 90% suits most people.',
     examPlan: 'Exam date and daily goal',
-    examPlanDetail: '{{date}} · {{goal}} answers a day',
+    examPlanDetail: '{{date}} · {{goal}} questions a day',
     noExamDate: 'No date yet',
   },
   reminder: {

@@ -15,7 +15,7 @@ export const home: JapaneseTable<typeof english> = {
     past: '試験日を過ぎました',
   },
   pastExam: {
-    message: '試験おつかれさまでした。次も受ける場合は、試験日を設定しましょう。',
+    message: '試験おつかれさまでした。\n次の試験日は決まっていますか？',
     action: '試験日を決める',
     finish: '受験を終えた',
   },

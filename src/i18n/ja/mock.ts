@@ -58,7 +58,7 @@ export const mock: JapaneseTable<typeof english> = {
     discard: '破棄する',
   },
   result: {
-    title: '模擬試験の結果',
+    title: '模試の結果',
     onPassLine: '合格ライン{{passLine}}%ちょうど',
     pointsAbove_other: '合格ライン{{passLine}}%を{{count}}ポイント上回りました',
     pointsBelow_other: '合格ライン{{passLine}}%まであと{{count}}ポイント',

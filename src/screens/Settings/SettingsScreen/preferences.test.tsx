@@ -54,7 +54,7 @@ it.each([
 it('shows the exam date and daily goal on the row that opens the plan', async () => {
   await renderSettings({ settings: { examDate: '2027-03-06', dailyGoal: 30 } });
 
-  await pressButton('Exam date and daily goal, Mar 6, 2027 · 30 answers a day');
+  await pressButton('Exam date and daily goal, Mar 6, 2027 · 30 questions a day');
 
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { AppText } from '../../../../components/atoms/AppText';
 import { Chip } from '../../../../components/atoms/Chip';
 import type { ExamCountdown } from '../../../../domain/plan/examDate';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
 import { selectNow } from '../../../../store/selectors';
 import { spacing } from '../../../../theme';
@@ -31,6 +32,7 @@ function formatCountdown({ examDateState, daysUntilExam }: ExamCountdown, t: TFu
 export function HomeHeader({ countdown }: { countdown: ExamCountdown }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const formatDate = useFormatDate();
   const now = useFocusedSelector(selectNow);
   return (
@@ -45,7 +47,7 @@ export function HomeHeader({ countdown }: { countdown: ExamCountdown }): ReactEl
           onPress={() => navigation.navigate('ExamPlan')}
         />
       </View>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant={isLargeText ? 'label' : 'title'}>
         {t(`home.greetings.${getDayPeriod(now)}`)}
       </AppText>
     </View>

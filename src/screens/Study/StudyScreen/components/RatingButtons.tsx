@@ -8,6 +8,7 @@ import type { CorrectRating } from '../../../../domain/scheduling/fsrs';
 import { previewRatings } from '../../../../domain/scheduling/scheduler';
 import type { StudyAnswer } from '../../../../domain/study/answer';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
+import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { rateCurrentAnswer } from '../../../../store/studyThunks';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 
@@ -16,6 +17,7 @@ const RATINGS: CorrectRating[] = ['hard', 'good', 'easy'];
 export function RatingButtons({ answer }: { answer: StudyAnswer }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const outcomes = previewRatings(
     answer.cardBefore,
@@ -37,7 +39,7 @@ export function RatingButtons({ answer }: { answer: StudyAnswer }): ReactElement
             onPress={() => dispatch(rateCurrentAnswer(rating))}
             style={[styles.button, isDefault && styles.defaultButton]}
           >
-            <AppText variant="label" color={color} centered>
+            <AppText variant={isLargeText ? 'note' : 'label'} weight="bold" color={color} centered>
               {name}
             </AppText>
             <AppText variant="caption" color={color} centered>
