@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LocalizedText } from '../../../domain/questions/language';
@@ -6,7 +6,8 @@ import { splitStem } from '../../../domain/questions/stemParts';
 import { useLanguage } from '../../../i18n';
 import { AppText } from '../../atoms/AppText';
 
-export function Stem({ stem }: { stem: LocalizedText }): ReactElement {
+/** Memoized, so that choosing an answer does not split and lay out the stem again. */
+export const Stem = memo(({ stem }: { stem: LocalizedText }): ReactElement => {
   return (
     <AppText role="heading" variant="stem">
       {splitStem(stem, useLanguage()).map(({ text, role }, index) => (
@@ -22,7 +23,7 @@ export function Stem({ stem }: { stem: LocalizedText }): ReactElement {
       ))}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   negation: { textDecorationLine: 'underline' },
