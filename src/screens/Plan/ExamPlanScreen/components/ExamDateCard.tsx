@@ -1,9 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../../components/atoms/Card';
+import type { LocalDate } from '../../../../domain/time/localDate';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useAppStore';
 import { selectSettings, selectToday } from '../../../../store/selectors';
 import { preferencesChanged } from '../../../../store/settingsSlice';
@@ -22,13 +23,17 @@ export function ExamDateCard(): ReactElement {
     color: 'onAction',
     description: t('plan.calendar.examDate'),
   };
+  const selectDate = useCallback(
+    (date: LocalDate) => dispatch(preferencesChanged({ examDate: date })),
+    [dispatch],
+  );
   return (
     <Card style={styles.card}>
       <MonthCalendar
         minDate={today}
         selectedDate={selectedDate}
         getMark={date => (date === selectedDate ? examMark : null)}
-        onSelect={date => dispatch(preferencesChanged({ examDate: date }))}
+        onSelect={selectDate}
       />
     </Card>
   );

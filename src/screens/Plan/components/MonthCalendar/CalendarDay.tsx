@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, memo, type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
@@ -44,23 +44,24 @@ export const DayOptionsContext = createContext<DayOptions>({
   onSelect: noop,
 });
 
-/** Ignores the library's `state` prop, whose "today" comes from the system clock. */
-export function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
+interface DayButtonProps extends Pick<DayOptions, 'onSelect'> {
+  date: LocalDate;
+  dayOfMonth: number;
+  isSelected: boolean;
+  isDisabled: boolean;
+  mark: DayMark | null;
+}
+
+/** Memoized, so that selecting a date does not re-render the whole month. */
+const DayButton = memo((props: DayButtonProps): ReactElement => {
+  const { date, dayOfMonth, isSelected, isDisabled, mark, onSelect } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const formatDate = useFormatDate();
   const isLargeText = useIsLargeText();
-  const today = useAppSelector(selectToday);
-  const { minDate, maxDate, selectedDate, getMark, onSelect } = useContext(DayOptionsContext);
-  if (dateData === undefined) {
-    return null;
-  }
-  const date = dateData.dateString;
-  const isToday = date === today;
-  const isSelected = date === selectedDate;
-  const isDisabled = date < minDate || (maxDate !== undefined && date > maxDate);
-  const mark = getMark(date);
+  // The library's own "today" comes from the system clock, not the injected one.
+  const isToday = date === useAppSelector(selectToday);
   const dateName = formatDate(getStartOfDate(date), 'weekdayAndDate');
   const dayName = isToday ? t('plan.calendar.today', { date: dateName }) : dateName;
   return (
@@ -92,11 +93,29 @@ export function CalendarDay({ date: dateData }: { date?: DateData }): ReactEleme
           weight={isDisabled ? 'regular' : 'bold'}
           color={mark?.color ?? (isDisabled ? 'strongBorder' : 'text')}
         >
-          {dateData.day}
+          {dayOfMonth}
         </AppText>
         {mark !== null && <Icon icon={mark.icon} size={13} color={mark.color} strokeWidth={2.6} />}
       </View>
     </Touchable>
+  );
+});
+
+export function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement | null {
+  const { minDate, maxDate, selectedDate, getMark, onSelect } = useContext(DayOptionsContext);
+  if (dateData === undefined) {
+    return null;
+  }
+  const date = dateData.dateString;
+  return (
+    <DayButton
+      date={date}
+      dayOfMonth={dateData.day}
+      isSelected={date === selectedDate}
+      isDisabled={date < minDate || (maxDate !== undefined && date > maxDate)}
+      mark={getMark(date)}
+      onSelect={onSelect}
+    />
   );
 }
 
