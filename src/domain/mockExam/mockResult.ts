@@ -4,7 +4,12 @@ import sortBy from 'lodash/sortBy';
 
 import type { Area, Topic } from '../questions/question';
 import type { QuestionBank } from '../questions/questionBank';
-import { countResults, type ScoredMockItem, type SubmittedMock } from './mockAttempt';
+import {
+  countMockItems,
+  countResults,
+  type ScoredMockItem,
+  type SubmittedMock,
+} from './mockAttempt';
 import { getMockScore, type MockScore } from './mockScore';
 
 const MAX_REVIEW_TOPIC_COUNT = 6;
@@ -78,7 +83,7 @@ export function getMockResult(attempt: SubmittedMock, bank: QuestionBank): MockR
     submittedAt: attempt.submittedAt,
     usedSec: attempt.usedSec,
     isTimedOut: attempt.usedSec >= attempt.durationLimitSec,
-    blankCount: attempt.items.filter(item => item.chosenIndex === null).length,
+    blankCount: countMockItems(attempt.items).blankCount,
     score: scoreItems(attempt.items),
     areaScores: getAreaScores(attempt.items, bank.areas),
     reviewTopics: getReviewTopics(missedItems, bank),

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
-import { TapGuard } from '../../../components/atoms/TapGuard';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SectionHeader } from '../../../components/molecules/SectionHeader';
 import { RunningMockStatus } from '../../../components/organisms/RunningMockStatus';
@@ -38,14 +37,12 @@ export function MockSetupScreen({ navigation }: RootScreenProps<'MockSetup'>): R
     <StackScreen
       header={<ScreenHeader title={t('mock.title')} />}
       footer={
-        <TapGuard>
-          <Button
-            variant="accent"
-            icon={Play}
-            label={t(runningMock ? 'mock.continue' : 'mock.setup.start')}
-            onPress={openExam}
-          />
-        </TapGuard>
+        <Button
+          variant="accent"
+          icon={Play}
+          label={t(runningMock ? 'mock.continue' : 'mock.setup.start')}
+          onPress={openExam}
+        />
       }
     >
       {runningMock && (
