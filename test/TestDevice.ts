@@ -9,6 +9,7 @@ import { Repository } from '../src/persistence/repository';
 import { createAppStore } from '../src/store';
 import { clockTicked } from '../src/store/clockSlice';
 import { exportBackup, loadData, restoreBackup } from '../src/store/dataThunks';
+import { checkLaunchRecords } from '../src/store/integrityThunks';
 import { chooseMockAnswer, showMockQuestion, startMock } from '../src/store/mockThunks';
 import {
   advanceSession,
@@ -58,6 +59,7 @@ export class TestDevice {
   async launch() {
     this.store = createAppStore(this.services);
     await this.dispatch(loadData());
+    await this.dispatch(checkLaunchRecords());
     return this;
   }
 

@@ -16,8 +16,9 @@ export async function renderSettings(options = {}) {
 
 /** The text of a backup of `progress`, which must have no archived records. */
 export function buildBackupText(progress, settings = {}) {
-  const history = { mockAttempts: [], reviewLogs: progress.recentLogs };
-  return createBackupFile(progress, history, buildSettings(settings), NOW).text;
+  const reviewLogTexts = progress.recentLogs.map(log => JSON.stringify(log));
+  const history = { progress, reviewLogTexts, mockAttemptTexts: [] };
+  return createBackupFile(history, buildSettings(settings), NOW).text;
 }
 
 export async function runBackupTask(buttonName: string | RegExp) {

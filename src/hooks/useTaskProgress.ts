@@ -1,13 +1,10 @@
 import { useState } from 'react';
 
 import type { ProgressCallback } from '../persistence/progressCallback';
+import { waitForFrame } from './waitForFrame';
 
 /** Each step costs a frame, so a task with hundreds of batches reports only this often. */
 const PERCENT_STEP = 5;
-
-function waitForFrame(): Promise<void> {
-  return new Promise(resolve => requestAnimationFrame(() => resolve()));
-}
 
 interface TaskProgress {
   percent: number;

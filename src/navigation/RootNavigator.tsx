@@ -19,7 +19,7 @@ import { LicensesScreen } from '../screens/Settings/LicensesScreen';
 import { NoticeScreen } from '../screens/Settings/NoticeScreen';
 import { QuestionDetailScreen } from '../screens/Study/QuestionDetailScreen';
 import { StudyScreen } from '../screens/Study/StudyScreen';
-import { selectLoadStatus } from '../store/selectors';
+import { selectHasLoadError, selectLoadStatus } from '../store/selectors';
 import { useTheme } from '../theme';
 import { MockExamWatcher } from './MockExamWatcher';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +29,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { phase } = useAppSelector(selectLoadStatus);
+  const hasLoadError = useAppSelector(selectHasLoadError);
+  const isUsable = phase === 'ready' && !hasLoadError;
   const { colors, colorScheme } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const navigationTheme = useMemo(() => {
@@ -53,14 +55,14 @@ export function RootNavigator(): ReactElement {
         screenListeners={({ route }) => ({ focus: () => handleFocus(route.name) })}
       >
         {phase === 'loading' && <Stack.Screen name="Launch" component={LaunchScreen} />}
-        {phase === 'failed' && (
+        {hasLoadError && (
           <Stack.Screen
             name="LoadError"
             component={LoadErrorScreen}
             options={{ animation: 'none' }}
           />
         )}
-        {phase === 'ready' && (
+        {isUsable && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'none' }} />
             <Stack.Screen name="Study" component={StudyScreen} />
@@ -81,7 +83,7 @@ export function RootNavigator(): ReactElement {
           </Stack.Group>
         )}
       </Stack.Navigator>
-      {phase === 'ready' && <MockExamWatcher />}
+      {isUsable && <MockExamWatcher />}
     </NavigationContainer>
   );
 }

@@ -20,10 +20,12 @@ import { parseStoredValue, writeValue } from './storedValue';
 /** Keys per read, and per progress report of a write. */
 const BATCH_SIZE = 10;
 
-/** Every log and every submitted mock exam, oldest first. */
+/** The progress with all its logs and submitted mock exams, oldest first. */
 export interface FullHistory {
-  reviewLogs: ReviewLog[];
-  mockAttempts: SubmittedMock[];
+  progress: Progress;
+  /** Serialized while they are read: one `JSON.stringify` of them all would block input. */
+  reviewLogTexts: string[];
+  mockAttemptTexts: string[];
 }
 
 function listArchiveEntries(generation: string, archive: Archive): [string, unknown][] {
@@ -54,6 +56,15 @@ export async function writeArchive(
   }
 }
 
+export async function readLogChunk(
+  storage: Storage,
+  generation: string,
+  index: number,
+): Promise<ReviewLog[]> {
+  const key = getLogChunkKey(generation, index);
+  return parseStoredValue(reviewLogsSchema, key, await storage.get(key));
+}
+
 export async function readMockAttempt(
   storage: Storage,
   generation: string,
@@ -73,8 +84,11 @@ export async function readFullHistory(
 ): Promise<FullHistory> {
   const unsavedValues = new Map(listArchiveEntries(generation, unsavedArchive));
   const logChunkKeys = new Set(listLogChunkKeys(generation, progress));
-  const logChunks: ReviewLog[][] = [];
-  const mockAttempts: SubmittedMock[] = [];
+  const reviewLogTexts: string[] = [];
+  const mockAttemptTexts: string[] = [];
+  const appendLogs = (logs: ReviewLog[]): void => {
+    reviewLogTexts.push(...logs.map(log => JSON.stringify(log)));
+  };
   const batches = chunk(
     [...logChunkKeys, ...listMockAttemptKeys(generation, progress)],
     BATCH_SIZE,
@@ -86,14 +100,15 @@ export async function readFullHistory(
         ? JSON.stringify(unsavedValues.get(key))
         : storedTexts[keyIndex];
       if (logChunkKeys.has(key)) {
-        logChunks.push(parseStoredValue(reviewLogsSchema, key, text));
+        appendLogs(parseStoredValue(reviewLogsSchema, key, text));
       } else {
-        mockAttempts.push(parseStoredValue(submittedMockSchema, key, text));
+        mockAttemptTexts.push(JSON.stringify(parseStoredValue(submittedMockSchema, key, text)));
       }
     }
     await onProgress((batchIndex + 1) / batches.length);
   }
-  return { reviewLogs: [...logChunks, progress.recentLogs].flat(), mockAttempts };
+  appendLogs(progress.recentLogs);
+  return { progress, reviewLogTexts, mockAttemptTexts };
 }
 
 /** Removes deleted attempts, earlier generations and the orphaned keys of an interrupted write. */

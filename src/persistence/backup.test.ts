@@ -80,10 +80,9 @@ describe('readBackup', () => {
 describe('createBackupFile', () => {
   it('refuses a history that would be too large to restore', () => {
     const [log] = JSON.parse(BACKUP_V1_TEXT).reviewLogs;
-    const history = { reviewLogs: Array(400_000).fill(log), mockAttempts: [] };
+    const reviewLogTexts = Array(400_000).fill(JSON.stringify(log));
+    const history = { progress: buildProgress(), reviewLogTexts, mockAttemptTexts: [] };
 
-    expect(() => createBackupFile(buildProgress(), history, buildSettings(), NOW)).toThrow(
-      /tooLarge/,
-    );
+    expect(() => createBackupFile(history, buildSettings(), NOW)).toThrow(/tooLarge/);
   });
 });

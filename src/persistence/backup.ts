@@ -1,11 +1,10 @@
 import chunk from 'lodash/chunk';
 import omit from 'lodash/omit';
+import uniqBy from 'lodash/uniqBy';
 import * as v from 'valibot';
 
 import { summarizeMock } from '../domain/mockExam/mockAttempt';
 import { type ArchivedProgress, closeLogChunks } from '../domain/progress/archive';
-import type { Progress } from '../domain/progress/progress';
-import type { ReviewLog } from '../domain/progress/reviewLog';
 import type { Preferences, Settings } from '../domain/settings/settings';
 import { toLocalDate } from '../domain/time/localDate';
 import type { JsonFile, PickedFile } from '../services/files';
@@ -21,7 +20,8 @@ import { validateValue } from './validate';
 const APP_NAME = 'teichaku';
 export const MAX_BACKUP_MEGABYTES = 50;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
-const LOG_BATCH_SIZE = 2000;
+/** A list is validated in this many batches, with a progress report before each. */
+const BATCH_COUNT = 10;
 
 /** `app` is the first property, so a truncated backup also matches. */
 const BACKUP_START_PATTERN = new RegExp(`^\\{\\s*"app"\\s*:\\s*"${APP_NAME}"`);
@@ -36,13 +36,7 @@ const backupSchema = v.object({
   exportedAt: timestampSchema,
   preferences: preferencesSchema,
   progress: v.omit(progressSchema, DERIVED_FIELDS),
-  mockAttempts: v.pipe(
-    v.array(submittedMockSchema),
-    v.check(
-      attempts => new Set(attempts.map(({ id }) => id)).size === attempts.length,
-      'Invalid mock exams: repeated id',
-    ),
-  ),
+  mockAttempts: v.array(v.unknown()),
   reviewLogs: v.array(v.unknown()),
 });
 
@@ -66,20 +60,19 @@ export interface Backup extends ArchivedProgress {
 
 /** Throws `BackupError` rather than create a file that is too large to be restored. */
 export function createBackupFile(
-  progress: Progress,
-  history: FullHistory,
+  { progress, mockAttemptTexts, reviewLogTexts }: FullHistory,
   settings: Settings,
   exportedAt: number,
 ): JsonFile {
-  const text = JSON.stringify({
+  const header = JSON.stringify({
     app: APP_NAME,
     formatVersion: FORMAT_VERSION,
     exportedAt,
     preferences: omit(settings, 'installId'),
     progress: omit(progress, DERIVED_FIELDS),
-    mockAttempts: history.mockAttempts,
-    reviewLogs: history.reviewLogs,
   });
+  const lists = `"mockAttempts":[${mockAttemptTexts.join()}],"reviewLogs":[${reviewLogTexts.join()}]`;
+  const text = `${header.slice(0, -1)},${lists}}`;
   checkSize(text.length);
   return { name: `${APP_NAME}-backup-${toLocalDate(exportedAt)}.json`, text };
 }
@@ -103,18 +96,22 @@ function parseBackupJson(fileText: string): unknown {
   }
 }
 
-async function validateLogs(values: unknown[], onProgress: ProgressCallback): Promise<ReviewLog[]> {
-  const batches = chunk(values, LOG_BATCH_SIZE);
-  const logs: ReviewLog[] = [];
+async function validateList<Item>(
+  fieldName: string,
+  itemSchema: v.GenericSchema<Item>,
+  values: unknown[],
+  onProgress: ProgressCallback,
+): Promise<Item[]> {
+  const items: Item[] = [];
   const createError = (detail: string): BackupError =>
-    new BackupError('damaged', `reviewLogs.${logs.length}.${detail}`);
-  for (const [batchIndex, batch] of batches.entries()) {
+    new BackupError('damaged', `${fieldName}.${items.length}.${detail}`);
+  for (const batch of chunk(values, Math.ceil(values.length / BATCH_COUNT))) {
+    await onProgress((items.length + batch.length) / values.length);
     for (const value of batch) {
-      logs.push(validateValue(reviewLogSchema, value, createError));
+      items.push(validateValue(itemSchema, value, createError));
     }
-    await onProgress((batchIndex + 1) / batches.length);
   }
-  return logs;
+  return items;
 }
 
 /** Rejects with `BackupError` unless the whole of `file` is a valid backup. */
@@ -127,17 +124,29 @@ export async function readBackup(file: PickedFile, onProgress: ProgressCallback)
   if (isNewerFormat(value)) {
     throw new BackupError('newerFormat', `formatVersion is above ${FORMAT_VERSION}`);
   }
-  const { exportedAt, preferences, progress, mockAttempts, reviewLogs } = validateValue(
+  const { exportedAt, preferences, progress, ...lists } = validateValue(
     backupSchema,
     value,
     detail => new BackupError('damaged', detail),
+  );
+  const mockAttempts = await validateList(
+    'mockAttempts',
+    submittedMockSchema,
+    lists.mockAttempts,
+    fraction => onProgress(fraction / 2),
+  );
+  if (uniqBy(mockAttempts, 'id').length < mockAttempts.length) {
+    throw new BackupError('damaged', 'mockAttempts: repeated id');
+  }
+  const reviewLogs = await validateList('reviewLogs', reviewLogSchema, lists.reviewLogs, fraction =>
+    onProgress((1 + fraction) / 2),
   );
   const archivedProgress = closeLogChunks({
     progress: {
       ...progress,
       mockSummaries: mockAttempts.map(summarizeMock),
       logChunkCount: 0,
-      recentLogs: await validateLogs(reviewLogs, onProgress),
+      recentLogs: reviewLogs,
     },
     archive: { logChunks: [], mockAttempts },
   });

@@ -3,31 +3,30 @@ import * as v from 'valibot';
 import type { Services } from '../services';
 import type { ErrorReport } from '../services/errorReportSender';
 import { createSerialQueue, type SerialQueue } from '../services/serialQueue';
+import type { Storage } from '../services/storage';
 import { ERROR_REPORTS_KEY } from './storageKeys';
-import { writeValue } from './storedValue';
+import { parseStoredValue, writeValue } from './storedValue';
 
 const MAX_REPORT_COUNT = 50;
 const MAX_TEXT_LENGTH = 2000;
 
-/** Reports are diagnostics, not the learner's data: a damaged queue is read as empty. */
-const storedReportsSchema = v.fallback(
-  v.pipe(
-    v.string(),
-    v.parseJson(),
-    v.array(
-      v.object({
-        id: v.string(),
-        installId: v.string(),
-        appVersion: v.string(),
-        occurredAt: v.number(),
-        operation: v.string(),
-        message: v.string(),
-        stack: v.nullable(v.string()),
-      }),
-    ),
-  ),
-  [],
+const errorReportsSchema = v.array(
+  v.object({
+    id: v.string(),
+    installId: v.string(),
+    appVersion: v.string(),
+    occurredAt: v.number(),
+    operation: v.string(),
+    message: v.string(),
+    stack: v.nullable(v.string()),
+  }),
 );
+
+/** Rejects if the stored queue is unreadable or damaged. */
+export async function readErrorReports(storage: Storage): Promise<ErrorReport[]> {
+  const text = await storage.get(ERROR_REPORTS_KEY);
+  return text === null ? [] : parseStoredValue(errorReportsSchema, ERROR_REPORTS_KEY, text);
+}
 
 /** Keeps the newest reports until the sender has delivered them. */
 export class ErrorReportQueue {
@@ -59,8 +58,12 @@ export class ErrorReportQueue {
     await this.enqueueDelivery(() => this.deliverStoredReports());
   }
 
-  private async readStoredReports(): Promise<ErrorReport[]> {
-    return v.parse(storedReportsSchema, await this.services.storage.get(ERROR_REPORTS_KEY));
+  clearStoredReports(): Promise<void> {
+    return this.enqueueStorageTask(() => this.services.storage.remove([ERROR_REPORTS_KEY]));
+  }
+
+  private readStoredReports(): Promise<ErrorReport[]> {
+    return readErrorReports(this.services.storage);
   }
 
   private async storeUnsavedReports(): Promise<void> {

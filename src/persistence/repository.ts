@@ -13,6 +13,7 @@ import {
   writeArchive,
 } from './archiveStorage';
 import { FORMAT_VERSION } from './formatVersion';
+import { findDamagedRecords, type RecordSet } from './integrityCheck';
 import type { ProgressCallback } from './progressCallback';
 import { type ProgressRecord, readStartupData, type StartupData } from './startupData';
 import { PROGRESS_KEY, SETTINGS_KEY } from './storageKeys';
@@ -104,6 +105,10 @@ export class Repository {
     onProgress: ProgressCallback,
   ): Promise<FullHistory> {
     return readFullHistory(this.services.storage, this.generation, progress, archive, onProgress);
+  }
+
+  findDamagedRecords(records: RecordSet): Promise<RecordSet | null> {
+    return findDamagedRecords(this.services.storage, this.generation, records);
   }
 
   /** On iOS a failed read throws once, and storage then looks empty although it is not. */

@@ -8,6 +8,7 @@ import type { ProgressCallback } from '../persistence/progressCallback';
 import { StoredDataError } from '../persistence/storedValue';
 import { flushErrorReports, reportError } from './errorThunks';
 import { dataLoaded, loadFailed, saveSucceeded } from './events';
+import { readArchive } from './integrityThunks';
 import type { AppThunk } from './rootReducer';
 import { selectIsReady, selectLoadStatus, selectProgress, selectSettings } from './selectors';
 import { saveFailed } from './statusSlice';
@@ -107,12 +108,11 @@ export function restoreBackup(
 }
 
 export function exportBackup(onProgress: ProgressCallback): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { services, repository, enqueueStorageTask }) => {
-    const file = await enqueueStorageTask(async () => {
-      const { history, settings } = getState();
-      const fullHistory = await repository.readFullHistory(history, onProgress);
-      return createBackupFile(history.progress, fullHistory, settings, services.clock.now());
-    });
+  return async (dispatch, getState, { services, repository }) => {
+    const history = await dispatch(
+      readArchive(() => repository.readFullHistory(getState().history, onProgress)),
+    );
+    const file = createBackupFile(history, selectSettings(getState()), services.clock.now());
     await services.sharing.shareFile(file);
   };
 }

@@ -46,10 +46,11 @@ describe('reportError', () => {
     expect(getStoredReports(device)[0].message).toHaveLength(2000);
   });
 
-  it('replaces a damaged queue', async () => {
-    const device = await new TestDevice([['errorReports', '[{']]).launch();
+  it('does not overwrite a damaged queue', async () => {
+    const device = await launchDevice();
+    device.storage.values.set('errorReports', '[{');
     await device.dispatch(reportError('render', 'error'));
-    expect(getStoredOperations(device)).toEqual(['render']);
+    expect(device.storage.values.get('errorReports')).toBe('[{');
   });
 
   it('stores the report of a failed save once saving works', async () => {

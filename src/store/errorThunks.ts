@@ -1,12 +1,12 @@
 import noop from 'lodash/noop';
 
 import type { AppThunk } from './rootReducer';
-import { selectIsReady, selectSettings } from './selectors';
+import { selectHasLoadError, selectIsReady, selectSettings } from './selectors';
 
-/** After a failed load nothing may be written, so reports then stay in memory. */
+/** A load error must change nothing stored, so reports stay in memory until it is resolved. */
 export function flushErrorReports(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { errorReports }) => {
-    if (selectIsReady(getState())) {
+    if (selectIsReady(getState()) && !selectHasLoadError(getState())) {
       // Reporting a failed flush would recurse. Its reports stay queued for the next one.
       await errorReports.flush().catch(noop);
     }

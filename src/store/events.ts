@@ -8,6 +8,7 @@ import type { Progress } from '../domain/progress/progress';
 import type { Settings } from '../domain/settings/settings';
 import type { StudyAnswer } from '../domain/study/answer';
 import type { SessionItem } from '../domain/study/session';
+import type { RecordSet } from '../persistence/integrityCheck';
 import type { StoredDataProblem } from '../persistence/storedValue';
 
 /** Launch, reset or restore has produced the data to work with. */
@@ -21,6 +22,8 @@ export const loadFailed = createAction<{
 }>('data/loadFailed');
 
 export const saveSucceeded = createAction<{ savedArchive: Archive }>('data/saveSucceeded');
+
+export const damagedRecordsDiscarded = createAction<RecordSet>('data/damagedRecordsDiscarded');
 
 /** `retryItem` is the missed question again, in a session that repeats misses. */
 export const answerSubmitted = createAction<{

@@ -10,6 +10,7 @@ import { recordAnswer, recordRating } from '../domain/study/answer';
 import {
   answerRated,
   answerSubmitted,
+  damagedRecordsDiscarded,
   dataLoaded,
   loadFailed,
   mockSubmitted,
@@ -60,6 +61,15 @@ export const historySlice = createSlice({
         // Records are only appended, so the saved ones are at the front.
         state.archive.logChunks.splice(0, savedArchive.logChunks.length);
         state.archive.mockAttempts.splice(0, savedArchive.mockAttempts.length);
+      })
+      .addCase(damagedRecordsDiscarded, (state, { payload }) => {
+        // Chunk indexes have no gaps, so an empty chunk replaces a damaged one.
+        state.archive.logChunks.push(
+          ...payload.logChunkIndexes.map(index => ({ index, logs: [] })),
+        );
+        state.progress.mockSummaries = current(state).progress.mockSummaries.filter(
+          ({ id }) => !payload.mockAttemptIds.includes(id),
+        );
       })
       .addCase(answerSubmitted, (state, { payload }) => {
         const { progress, archive } = current(state);

@@ -5,6 +5,7 @@ import { getRemainingMs, observeClock } from '../domain/mockExam/mockClock';
 import { createMockSubmission } from '../domain/mockExam/submitMock';
 import { mockSubmitted } from './events';
 import { mockStarted, mockUpdated } from './historySlice';
+import { readArchive } from './integrityThunks';
 import type { AppThunk } from './rootReducer';
 import { selectRunningMock } from './selectors';
 
@@ -72,7 +73,7 @@ export function showMockQuestion(index: number): AppThunk {
 
 /** Rejects if the stored attempt is unreadable or damaged. */
 export function loadMockAttempt(attemptId: string): AppThunk<Promise<SubmittedMock>> {
-  return async (_dispatch, getState, { repository, enqueueStorageTask }) =>
+  return async (dispatch, getState, { repository }) =>
     getState().history.archive.mockAttempts.find(({ id }) => id === attemptId) ??
-    enqueueStorageTask(() => repository.readMockAttempt(attemptId));
+    dispatch(readArchive(() => repository.readMockAttempt(attemptId)));
 }

@@ -7,6 +7,7 @@ import type { Settings } from '../domain/settings/settings';
 import { getReviewQueue } from '../domain/study/reviewQueue';
 import type { StudySession } from '../domain/study/session';
 import type { LocalDate } from '../domain/time/localDate';
+import type { RecordSet } from '../persistence/integrityCheck';
 import type { RootState } from './rootReducer';
 import type { LoadStatus } from './statusSlice';
 
@@ -19,6 +20,13 @@ export const selectSession = (state: RootState): StudySession => state.session;
 export const selectLoadStatus = (state: RootState): LoadStatus => state.status.load;
 
 export const selectIsReady = (state: RootState): boolean => state.status.load.phase === 'ready';
+
+export const selectDamagedRecords = (state: RootState): RecordSet | null =>
+  state.status.damagedRecords;
+
+/** The load failed, or a stored value that it did not read has turned out to be damaged. */
+export const selectHasLoadError = (state: RootState): boolean =>
+  selectLoadStatus(state).phase === 'failed' || selectDamagedRecords(state) !== null;
 
 export const selectNow = (state: RootState): number => state.clock.now;
 

@@ -1,7 +1,14 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { RecordSet } from '../persistence/integrityCheck';
 import type { StoredDataProblem } from '../persistence/storedValue';
-import { dataLoaded, loadFailed, mockSubmitted, saveSucceeded } from './events';
+import {
+  damagedRecordsDiscarded,
+  dataLoaded,
+  loadFailed,
+  mockSubmitted,
+  saveSucceeded,
+} from './events';
 
 export type LoadStatus =
   | { phase: 'loading' | 'ready' }
@@ -10,6 +17,8 @@ export type LoadStatus =
 
 interface StatusState {
   load: LoadStatus;
+  /** Found after a successful load. The progress and the settings are intact. */
+  damagedRecords: RecordSet | null;
   hasSaveFailed: boolean;
   /** A submitted mock exam whose result has not been opened yet. */
   pendingMockResultId: string | null;
@@ -17,6 +26,7 @@ interface StatusState {
 
 const initialState: StatusState = {
   load: { phase: 'loading' },
+  damagedRecords: null,
   hasSaveFailed: false,
   pendingMockResultId: null,
 };
@@ -25,6 +35,9 @@ export const statusSlice = createSlice({
   name: 'status',
   initialState,
   reducers: {
+    recordsChecked(state, action: PayloadAction<{ damagedRecords: RecordSet | null }>) {
+      state.damagedRecords = action.payload.damagedRecords;
+    },
     saveFailed(state) {
       state.hasSaveFailed = true;
     },
@@ -38,6 +51,9 @@ export const statusSlice = createSlice({
       .addCase(loadFailed, (state, { payload: { problem, progress } }) => {
         state.load = { phase: 'failed', problem, isProgressIntact: progress !== null };
       })
+      .addCase(damagedRecordsDiscarded, state => {
+        state.damagedRecords = null;
+      })
       .addCase(saveSucceeded, state => {
         state.hasSaveFailed = false;
       })
@@ -46,4 +62,4 @@ export const statusSlice = createSlice({
       }),
 });
 
-export const { mockResultOpened, saveFailed } = statusSlice.actions;
+export const { mockResultOpened, recordsChecked, saveFailed } = statusSlice.actions;

@@ -8,6 +8,21 @@ defineScene('failed save', 'freshInstall', async ({ page, t, language, capture }
   await capture('save-error');
 });
 
+defineScene('damaged records', 'sampleProgress', async ({ page, t, capture }) => {
+  await page.evaluate(() => {
+    const keys = Object.keys(localStorage);
+    for (const prefix of ['teichaku/reviewLogs/', 'teichaku/mockAttempts/']) {
+      localStorage.setItem(keys.find(key => key.startsWith(prefix)) ?? prefix, '{');
+    }
+    localStorage.setItem('teichaku/errorReports', '{');
+  });
+  await page.reload();
+  await page.getByText(t('recovery.records.title')).waitFor();
+  await capture('load-error-records');
+  await pressButton(page, t('common.retry'));
+  await capture('load-error-records-retried');
+});
+
 defineScene('failed load', 'freshInstall', async ({ page, capture }) => {
   await page.evaluate(() => localStorage.setItem('teichaku/settings', '{'));
   await page.reload();

@@ -48,6 +48,15 @@ function RowLabel({ title, detail, icon, isDestructive = false }: RowLabelProps)
   );
 }
 
+/** A row that only states something. */
+export function InfoRow(labelProps: RowLabelProps): ReactElement {
+  return (
+    <View accessible style={[styles.row, styles.line]}>
+      <RowLabel {...labelProps} />
+    </View>
+  );
+}
+
 interface LinkRowProps extends RowLabelProps {
   /** A short current value, such as a time. */
   value?: string;

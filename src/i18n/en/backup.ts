@@ -7,8 +7,6 @@ export const backup = {
     running: 'Preparing the backup…',
     tooLarge:
       'Your progress is over the {{megabytes}} MB that a backup can hold. Nothing has been changed.',
-    damaged:
-      'Part of your older history is damaged, so it cannot be exported. Nothing has been changed, and you can keep studying.',
     failed:
       'Could not export the backup. Nothing has been changed. Check that the phone has free space, then try again.',
   },

@@ -1,67 +1,15 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 
-import { Button } from '../../../components/atoms/Button';
-import { EmptyState } from '../../../components/molecules/EmptyState';
-import { MenuGroup } from '../../../components/molecules/MenuGroup';
-import { LinkRow } from '../../../components/molecules/MenuRow';
-import { ResetDialog } from '../../../components/organisms/ResetDialog';
-import { RestoreDialog } from '../../../components/organisms/RestoreDialog';
-import { StackScreen } from '../../../components/templates/StackScreen';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
-import { useRestoreFlow } from '../../../hooks/useRestoreFlow';
-import { continueWithDefaultSettings, loadData } from '../../../store/dataThunks';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectLoadStatus } from '../../../store/selectors';
+import { DamagedRecordsPage } from './components/DamagedRecordsPage';
+import { FailedLoadPage } from './components/FailedLoadPage';
 
-export function LoadErrorScreen(): ReactElement | null {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+export function LoadErrorScreen(): ReactElement {
   const status = useAppSelector(selectLoadStatus);
-  const restoreFlow = useRestoreFlow();
-  const [isResetOpen, setIsResetOpen] = useState(false);
-  if (status.phase !== 'failed') {
-    return null;
-  }
-  const { problem, isProgressIntact } = status;
-  return (
-    <>
-      <StackScreen>
-        <EmptyState
-          icon={TriangleAlert}
-          tone="warning"
-          title={t(isProgressIntact ? 'recovery.load.settingsTitle' : 'recovery.load.title')}
-          message={t(`recovery.load.${isProgressIntact ? 'settingsDamaged' : problem}`)}
-        >
-          <Button variant="accent" label={t('common.retry')} onPress={() => dispatch(loadData())} />
-          {isProgressIntact && (
-            <Button
-              variant="tinted"
-              label={t('recovery.load.useDefaultSettings')}
-              onPress={() => dispatch(continueWithDefaultSettings())}
-            />
-          )}
-        </EmptyState>
-        {!isProgressIntact && (
-          <MenuGroup title={t('recovery.load.fallbackTitle')}>
-            <LinkRow
-              icon={ArchiveRestore}
-              title={t('backup.restore.title')}
-              onPress={restoreFlow.pickBackup}
-            />
-            <LinkRow
-              icon={Trash2}
-              isDestructive
-              title={t('settings.reset.title')}
-              onPress={() => setIsResetOpen(true)}
-            />
-          </MenuGroup>
-        )}
-      </StackScreen>
-      <RestoreDialog flow={restoreFlow} />
-      {isResetOpen && <ResetDialog onClose={() => setIsResetOpen(false)} />}
-    </>
+  return status.phase === 'failed' ? (
+    <FailedLoadPage problem={status.problem} isProgressIntact={status.isProgressIntact} />
+  ) : (
+    <DamagedRecordsPage />
   );
 }

@@ -125,14 +125,14 @@ describe('export', () => {
     ).toHaveAccessibilityValue({ now: 100 });
   });
 
-  it('names a damaged log chunk as the cause of a failure', async () => {
+  it('opens the load-error screen when it finds a damaged log chunk', async () => {
     const { storage } = await renderSettings(history);
     const chunkKey = [...storage.values.keys()].find(key => key.startsWith('reviewLogs/'));
     storage.values.set(chunkKey, '[{');
 
     await runBackupTask(EXPORT_ROW);
 
-    expect(screen.getByText(/older history is damaged/)).toBeOnTheScreen();
+    expect(screen.getByText('Log of 200 older answers')).toBeOnTheScreen();
   });
 
   it('shows and reports a failure', async () => {

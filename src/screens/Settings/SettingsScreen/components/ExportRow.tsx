@@ -8,18 +8,8 @@ import { LinkRow, RowFooter } from '../../../../components/molecules/MenuRow';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useTaskProgress } from '../../../../hooks/useTaskProgress';
 import { BackupError, MAX_BACKUP_MEGABYTES } from '../../../../persistence/backup';
-import { StoredDataError } from '../../../../persistence/storedValue';
 import { exportBackup } from '../../../../store/dataThunks';
 import { reportError } from '../../../../store/errorThunks';
-
-type ExportFailure = 'tooLarge' | 'damaged' | 'failed';
-
-function getFailure(error: unknown): ExportFailure {
-  if (error instanceof BackupError) {
-    return 'tooLarge';
-  }
-  return error instanceof StoredDataError ? 'damaged' : 'failed';
-}
 
 /**
  * Shows its progress inline, because iOS cannot present the share sheet over a modal that is still
@@ -29,7 +19,7 @@ export function ExportRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { percent, runTask } = useTaskProgress();
-  const [phase, setPhase] = useState<'idle' | 'exporting' | ExportFailure>('idle');
+  const [phase, setPhase] = useState<'idle' | 'exporting' | 'tooLarge' | 'failed'>('idle');
   const isExporting = phase === 'exporting';
 
   async function startExport(): Promise<void> {
@@ -38,7 +28,7 @@ export function ExportRow(): ReactElement {
       await runTask(onProgress => dispatch(exportBackup(onProgress)));
       setPhase('idle');
     } catch (error) {
-      setPhase(getFailure(error));
+      setPhase(error instanceof BackupError ? 'tooLarge' : 'failed');
       dispatch(reportError('export', error));
     }
   }

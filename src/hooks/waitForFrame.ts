@@ -1,0 +1,3 @@
+export function waitForFrame(): Promise<void> {
+  return new Promise(resolve => requestAnimationFrame(() => resolve()));
+}
