@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const reactHooks = require('eslint-plugin-react-hooks');
 
 const { hermesRestrictions } = require('./scripts/eslint/hermesRestrictions');
 const { importBoundaries } = require('./scripts/eslint/importBoundaries');
@@ -30,6 +31,12 @@ module.exports = [
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
+  },
+  // React Compiler skips or miscompiles a component that breaks these rules.
+  {
+    files: ['App.tsx', 'src/**'],
+    ignores: TEST_FILES,
+    rules: reactHooks.configs.recommended.rules,
   },
   ...importBoundaries,
   { files: ['index.js', 'App.tsx', 'src/**'], ignores: TEST_FILES, rules: hermesRestrictions },

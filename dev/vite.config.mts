@@ -1,3 +1,4 @@
+import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
 // Libraries ship their browser implementations as `.web.*` files. The app itself has none.
@@ -6,8 +7,11 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.ts
 // react-native-calendars ships JSX in `.js` files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-export default defineConfig(({ mode }) => ({
+export default defineConfig(({ command, mode }) => ({
   root: import.meta.dirname,
+  // React Compiler changes speed only, and would add many seconds to the dev server's first load.
+  plugins:
+    command === 'build' ? [react({ babel: { plugins: ['babel-plugin-react-compiler'] } })] : [],
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
