@@ -8,6 +8,7 @@ import { useLocalize } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { AppText } from '../../atoms/AppText';
 import { Card } from '../../atoms/Card';
+import { Deferred } from '../../atoms/Deferred';
 import { Icon } from '../../atoms/Icon';
 import { FigureView } from '../FigureView';
 import { ChoiceRow, type ChoiceStatus } from './ChoiceRow';
@@ -86,7 +87,9 @@ export function QuestionView({
       </View>
       {isRevealed && (
         <View ref={explanationRef} collapsable={false}>
-          <Explanation text={localize(question.explanation)} />
+          <Deferred>
+            <Explanation text={localize(question.explanation)} />
+          </Deferred>
         </View>
       )}
     </View>

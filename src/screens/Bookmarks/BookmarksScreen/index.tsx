@@ -41,6 +41,7 @@ export function BookmarksScreen(): ReactElement {
         <FlatList
           ref={listRef}
           data={questions}
+          windowSize={5}
           renderItem={({ item }) => <BookmarkRow question={item} />}
           contentContainerStyle={[pageStyles.content, { paddingBottom }]}
           ListHeaderComponent={

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Deferred } from '../../../components/atoms/Deferred';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { PaceNotice } from '../../../components/organisms/PaceNotice';
 import { TabScreen } from '../../../components/templates/TabScreen';
@@ -37,9 +38,11 @@ export function HomeScreen(): ReactElement {
         {examDateState === 'past' && <PastExamNotice />}
         {!disclaimerDismissed && <DisclaimerBanner />}
         <ChallengeCard />
-        <ReadinessCard />
-        {!isMockRunning && <MockCard />}
-        <HomeLinks />
+        <Deferred>
+          <ReadinessCard />
+          {!isMockRunning && <MockCard />}
+          <HomeLinks />
+        </Deferred>
       </TapGuard>
     </TabScreen>
   );

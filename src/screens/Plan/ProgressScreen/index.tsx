@@ -2,6 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '../../../components/atoms/Deferred';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { StatRow } from '../../../components/molecules/StatRow';
@@ -38,8 +39,10 @@ export function ProgressScreen(): ReactElement {
           />
           <AreaReadinessCard />
           <StageCard />
-          <ForecastCard />
-          <StudyCalendarCard firstDate={totals.firstDate} />
+          <Deferred>
+            <ForecastCard />
+            <StudyCalendarCard firstDate={totals.firstDate} />
+          </Deferred>
         </>
       )}
     </StackScreen>

@@ -56,6 +56,9 @@ export function ResultList({ result }: { result: MockResult }): ReactElement {
       tabIndex={0}
       data={result.missedItems}
       keyExtractor={item => item.questionId}
+      // The overview fills the first screen.
+      initialNumToRender={1}
+      windowSize={5}
       ListHeaderComponent={<Overview result={result} />}
       renderItem={({ item }) => (
         <View style={styles.column}>

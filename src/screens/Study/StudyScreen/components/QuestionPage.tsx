@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components/atoms/Button';
+import { Deferred } from '../../../../components/atoms/Deferred';
 import { Tag } from '../../../../components/atoms/Tag';
 import { BookmarkButton } from '../../../../components/organisms/BookmarkButton';
 import { QuestionView } from '../../../../components/organisms/QuestionView';
@@ -95,11 +96,13 @@ function QuestionBody({ session, item }: QuestionPageProps): ReactElement {
         </View>
       </ScrollView>
       {isRevealed && (
-        <VerdictPanel
-          answer={answer}
-          onShowExplanation={() => scrollIntoView(explanationRef)}
-          correctLetter={getChoiceLetter(item.choiceOrder.indexOf(question.correctIndex))}
-        />
+        <Deferred>
+          <VerdictPanel
+            answer={answer}
+            onShowExplanation={() => scrollIntoView(explanationRef)}
+            correctLetter={getChoiceLetter(item.choiceOrder.indexOf(question.correctIndex))}
+          />
+        </Deferred>
       )}
     </>
   );
