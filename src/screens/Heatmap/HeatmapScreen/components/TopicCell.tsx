@@ -38,7 +38,8 @@ export function TopicCell({ accuracy, onPress }: TopicCellProps): ReactElement {
       </View>
       <View style={styles.content}>
         <AppText variant="caption" style={[styles.name, { color }]}>
-          {name}
+          {/* Half-width dots fit the longest Japanese name on one line. */}
+          {name.replaceAll('・', '･')}
         </AppText>
         {/* One or two attempts say little, so a grey cell does not stress its percentage. */}
         <AppText
