@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { loadData } from '../store/dataThunks';
 import { flushErrorReports, reportError } from '../store/errorThunks';
 import { checkLaunchRecords } from '../store/integrityThunks';
-import { useAppDispatch } from './useAppStore';
+import { selectIsReady } from '../store/selectors';
+import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useLifecycle } from './useLifecycle';
 import { useServices } from './useServices';
 import { waitForFrame } from './waitForFrame';
@@ -14,15 +15,22 @@ import { waitForFrame } from './waitForFrame';
  */
 export function useLaunch(): void {
   const dispatch = useAppDispatch();
+  const isReady = useAppSelector(selectIsReady);
   const { splashScreen } = useServices();
 
   useEffect(() => {
     dispatch(loadData())
       .finally(() => splashScreen.hide())
-      .then(waitForFrame)
-      .then(() => dispatch(checkLaunchRecords()))
       .catch((error: unknown) => dispatch(reportError('launch', error)));
   }, [dispatch, splashScreen]);
+
+  useEffect(() => {
+    if (isReady) {
+      waitForFrame()
+        .then(() => dispatch(checkLaunchRecords()))
+        .catch((error: unknown) => dispatch(reportError('checkRecords', error)));
+    }
+  }, [dispatch, isReady]);
 
   useLifecycle('foreground', () => dispatch(flushErrorReports()));
 }

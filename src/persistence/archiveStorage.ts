@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
+import zipObject from 'lodash/zipObject';
 
 import type { SubmittedMock } from '../domain/mockExam/mockAttempt';
 import type { Archive } from '../domain/progress/archive';
@@ -94,11 +95,12 @@ export async function readFullHistory(
     BATCH_SIZE,
   );
   for (const [batchIndex, keys] of batches.entries()) {
-    const storedTexts = await storage.getMany(keys);
-    for (const [keyIndex, key] of keys.entries()) {
+    const storedKeys = keys.filter(key => !unsavedValues.has(key));
+    const storedTexts = zipObject(storedKeys, await storage.getMany(storedKeys));
+    for (const key of keys) {
       const text = unsavedValues.has(key)
         ? JSON.stringify(unsavedValues.get(key))
-        : storedTexts[keyIndex];
+        : storedTexts[key];
       if (logChunkKeys.has(key)) {
         appendLogs(parseStoredValue(reviewLogsSchema, key, text));
       } else {

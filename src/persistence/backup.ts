@@ -12,7 +12,7 @@ import { reviewLogSchema, submittedMockSchema } from './archiveSchemas';
 import type { FullHistory } from './archiveStorage';
 import { timestampSchema } from './fieldSchemas';
 import { FORMAT_VERSION, isNewerFormat } from './formatVersion';
-import type { ProgressCallback } from './progressCallback';
+import { type ProgressCallback, scaleProgress } from './progressCallback';
 import { progressSchema } from './progressSchema';
 import { preferencesSchema } from './settingsSchemas';
 import { validateValue } from './validate';
@@ -20,8 +20,11 @@ import { validateValue } from './validate';
 const APP_NAME = 'teichaku';
 export const MAX_BACKUP_MEGABYTES = 50;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
-/** A list is validated in this many batches, with a progress report before each. */
-const BATCH_COUNT = 10;
+const LOG_BATCH_SIZE = 2000;
+const MOCK_BATCH_SIZE = 40;
+/** The fractions that a progress bar shows once the file is parsed and its mock exams are valid. */
+const PARSED_FRACTION = 0.2;
+const MOCKS_VALIDATED_FRACTION = 0.4;
 
 /** `app` is the first property, so a truncated backup also matches. */
 const BACKUP_START_PATTERN = new RegExp(`^\\{\\s*"app"\\s*:\\s*"${APP_NAME}"`);
@@ -99,17 +102,17 @@ function parseBackupJson(fileText: string): unknown {
 async function validateList<Item>(
   fieldName: string,
   itemSchema: v.GenericSchema<Item>,
-  values: unknown[],
+  batches: unknown[][],
   onProgress: ProgressCallback,
 ): Promise<Item[]> {
   const items: Item[] = [];
   const createError = (detail: string): BackupError =>
     new BackupError('damaged', `${fieldName}.${items.length}.${detail}`);
-  for (const batch of chunk(values, Math.ceil(values.length / BATCH_COUNT))) {
-    await onProgress((items.length + batch.length) / values.length);
+  for (const [batchIndex, batch] of batches.entries()) {
     for (const value of batch) {
       items.push(validateValue(itemSchema, value, createError));
     }
+    await onProgress((batchIndex + 1) / batches.length);
   }
   return items;
 }
@@ -120,6 +123,7 @@ export async function readBackup(file: PickedFile, onProgress: ProgressCallback)
   const text = await file.readText();
   checkSize(text.length);
   const value = parseBackupJson(text);
+  await onProgress(PARSED_FRACTION);
   validateValue(appNameSchema, value, detail => new BackupError('foreign', detail));
   if (isNewerFormat(value)) {
     throw new BackupError('newerFormat', `formatVersion is above ${FORMAT_VERSION}`);
@@ -132,14 +136,17 @@ export async function readBackup(file: PickedFile, onProgress: ProgressCallback)
   const mockAttempts = await validateList(
     'mockAttempts',
     submittedMockSchema,
-    lists.mockAttempts,
-    fraction => onProgress(fraction / 2),
+    chunk(lists.mockAttempts, MOCK_BATCH_SIZE),
+    scaleProgress(onProgress, PARSED_FRACTION, MOCKS_VALIDATED_FRACTION),
   );
   if (uniqBy(mockAttempts, 'id').length < mockAttempts.length) {
     throw new BackupError('damaged', 'mockAttempts: repeated id');
   }
-  const reviewLogs = await validateList('reviewLogs', reviewLogSchema, lists.reviewLogs, fraction =>
-    onProgress((1 + fraction) / 2),
+  const reviewLogs = await validateList(
+    'reviewLogs',
+    reviewLogSchema,
+    chunk(lists.reviewLogs, LOG_BATCH_SIZE),
+    scaleProgress(onProgress, MOCKS_VALIDATED_FRACTION, 1),
   );
   const archivedProgress = closeLogChunks({
     progress: {

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import * as v from 'valibot';
 
 import type { Services } from '../services';
@@ -58,8 +59,13 @@ export class ErrorReportQueue {
     await this.enqueueDelivery(() => this.deliverStoredReports());
   }
 
-  clearStoredReports(): Promise<void> {
-    return this.enqueueStorageTask(() => this.services.storage.remove([ERROR_REPORTS_KEY]));
+  /** Never rejects: a queue that cannot be removed is found again at the next launch. */
+  removeDamagedQueue(): Promise<unknown> {
+    return this.enqueueStorageTask(() =>
+      this.readStoredReports()
+        .catch(() => this.services.storage.remove([ERROR_REPORTS_KEY]))
+        .catch(noop),
+    );
   }
 
   private readStoredReports(): Promise<ErrorReport[]> {

@@ -16,7 +16,7 @@ const LAUNCH_SAMPLE_SIZE = 10;
 export interface RecordSet {
   logChunkIndexes: number[];
   mockAttemptIds: string[];
-  hasErrorReports: boolean;
+  includesErrorReports: boolean;
 }
 
 /** Every stored record. Those in `archive` have not been written yet. */
@@ -30,7 +30,7 @@ export function getAllRecords({ progress, archive }: ArchivedProgress): RecordSe
       progress.mockSummaries.map(({ id }) => id),
       archive.mockAttempts.map(({ id }) => id),
     ),
-    hasErrorReports: true,
+    includesErrorReports: true,
   };
 }
 
@@ -41,11 +41,11 @@ function getDailySample<Item>(items: Item[], now: number): Item[] {
 }
 
 export function getLaunchRecords(history: ArchivedProgress, now: number): RecordSet {
-  const { logChunkIndexes, mockAttemptIds, hasErrorReports } = getAllRecords(history);
+  const { logChunkIndexes, mockAttemptIds, includesErrorReports } = getAllRecords(history);
   return {
     logChunkIndexes: getDailySample(logChunkIndexes, now),
     mockAttemptIds: getDailySample(mockAttemptIds, now),
-    hasErrorReports,
+    includesErrorReports,
   };
 }
 
@@ -82,12 +82,13 @@ export async function findDamagedRecords(
   const mockAttemptIds = await filterUnreadable(records.mockAttemptIds, id =>
     readMockAttempt(storage, generation, id),
   );
-  const hasErrorReports = records.hasErrorReports && (await isRejected(readErrorReports(storage)));
-  if (logChunkIndexes.length === 0 && mockAttemptIds.length === 0 && !hasErrorReports) {
+  const includesErrorReports =
+    records.includesErrorReports && (await isRejected(readErrorReports(storage)));
+  if (logChunkIndexes.length === 0 && mockAttemptIds.length === 0 && !includesErrorReports) {
     return null;
   }
   if ((await storage.get(PROGRESS_KEY)) === null) {
     throw new StoredDataError('unreadable', PROGRESS_KEY, 'the value is missing');
   }
-  return { logChunkIndexes, mockAttemptIds, hasErrorReports };
+  return { logChunkIndexes, mockAttemptIds, includesErrorReports };
 }

@@ -3,3 +3,12 @@
  * the caller can yield to the renderer.
  */
 export type ProgressCallback = (fraction: number) => Promise<void> | void;
+
+/** The callback for one part of an operation, which runs from fraction `start` to `end` of it. */
+export function scaleProgress(
+  onProgress: ProgressCallback,
+  start: number,
+  end: number,
+): ProgressCallback {
+  return fraction => onProgress(start + (end - start) * fraction);
+}

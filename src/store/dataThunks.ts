@@ -75,7 +75,7 @@ function replaceData(
   preferences: Partial<Preferences>,
   onProgress?: ProgressCallback,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { repository, enqueueStorageTask }) => {
+  return async (dispatch, getState, { repository, errorReports, enqueueStorageTask }) => {
     try {
       // The state changes inside the task, so no queued save can write the old progress back.
       await enqueueStorageTask(async () => {
@@ -83,6 +83,7 @@ function replaceData(
         await repository.replace({ progress, archive, settings }, onProgress);
         dispatch(dataLoaded({ progress, settings }));
       });
+      await errorReports.removeDamagedQueue();
     } finally {
       await dispatch(saveChanges());
     }

@@ -133,10 +133,11 @@ describe('recovery from damaged records', () => {
     expect(selectHasLoadError(device.state)).toBe(false);
   });
 
-  it('ends with a restore', async () => {
-    const device = await launchWithDamagedKeys([V1_LOG_CHUNK_KEY]);
+  it('ends with a restore, also after a relaunch', async () => {
+    const device = await launchWithDamagedKeys(RECORD_KEYS);
     await device.restoreText(BACKUP_V1_TEXT);
     expect(selectHasLoadError(device.state)).toBe(false);
+    expect(selectHasLoadError((await device.launch()).state)).toBe(false);
   });
 
   it('keeps everything but the discarded records', async () => {
@@ -165,7 +166,7 @@ describe('recovery from damaged records', () => {
   });
 
   it('lets the learner go on and export when the discard cannot be saved', async () => {
-    const device = await launchWithDamagedKeys(RECORD_KEYS);
+    const device = await launchWithDamagedKeys(RECORD_KEYS, ' '.repeat(2_000_001));
     device.storage.failsWrites = true;
     await device.dispatch(discardDamagedRecords());
     expect(selectHasLoadError(device.state)).toBe(false);

@@ -1,5 +1,3 @@
-import noop from 'lodash/noop';
-
 import { getAllRecords, getLaunchRecords, type RecordSet } from '../persistence/integrityCheck';
 import { reportError } from './errorThunks';
 import { damagedRecordsDiscarded } from './events';
@@ -8,7 +6,7 @@ import { selectDamagedRecords, selectIsReady } from './selectors';
 import { recordsChecked } from './statusSlice';
 
 /** Selects the records inside the storage task, so that no save can remove one before its read. */
-function findDamagedRecords(
+function enqueueDamageSearch(
   selectRecords: (state: RootState) => RecordSet | null,
 ): AppThunk<Promise<RecordSet | null>> {
   return (_dispatch, getState, { repository, enqueueStorageTask }) =>
@@ -22,7 +20,7 @@ function findDamagedRecords(
 function checkAllRecords(): AppThunk<Promise<void>> {
   return async dispatch => {
     const damagedRecords = await dispatch(
-      findDamagedRecords(state => getAllRecords(state.history)),
+      enqueueDamageSearch(state => getAllRecords(state.history)),
     );
     dispatch(recordsChecked({ damagedRecords }));
     if (damagedRecords !== null) {
@@ -35,7 +33,7 @@ function checkAllRecords(): AppThunk<Promise<void>> {
 export function checkLaunchRecords(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const damagedRecords = await dispatch(
-      findDamagedRecords(state =>
+      enqueueDamageSearch(state =>
         selectIsReady(state) ? getLaunchRecords(state.history, services.clock.now()) : null,
       ),
     );
@@ -60,7 +58,7 @@ export function readArchive<Result>(read: () => Promise<Result>): AppThunk<Promi
 /** Rejects if storage has failed. */
 export function recheckDamagedRecords(): AppThunk<Promise<void>> {
   return async dispatch => {
-    const damagedRecords = await dispatch(findDamagedRecords(selectDamagedRecords));
+    const damagedRecords = await dispatch(enqueueDamageSearch(selectDamagedRecords));
     dispatch(recordsChecked({ damagedRecords }));
   };
 }
@@ -71,15 +69,12 @@ export function recheckDamagedRecords(): AppThunk<Promise<void>> {
  */
 export function discardDamagedRecords(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { errorReports }) => {
-    const damagedRecords = await dispatch(findDamagedRecords(selectDamagedRecords));
-    if (damagedRecords === null) {
-      dispatch(recordsChecked({ damagedRecords }));
-      return;
-    }
-    dispatch(damagedRecordsDiscarded(damagedRecords));
-    if (damagedRecords.hasErrorReports) {
-      // A queue that cannot be removed is found again at the next launch.
-      await errorReports.clearStoredReports().catch(noop);
-    }
+    const damagedRecords = await dispatch(enqueueDamageSearch(selectDamagedRecords));
+    dispatch(
+      damagedRecords === null
+        ? recordsChecked({ damagedRecords })
+        : damagedRecordsDiscarded(damagedRecords),
+    );
+    await errorReports.removeDamagedQueue();
   };
 }

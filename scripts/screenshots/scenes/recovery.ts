@@ -21,6 +21,8 @@ defineScene('damaged records', 'sampleProgress', async ({ page, t, capture }) =>
   await capture('load-error-records');
   await pressButton(page, t('common.retry'));
   await capture('load-error-records-retried');
+  await pressButton(page, t('recovery.records.discard'));
+  await capture('load-error-records-delete');
 });
 
 defineScene('failed load', 'freshInstall', async ({ page, capture }) => {

@@ -25,7 +25,11 @@ export const recovery = {
     errorReports: 'Error reports',
     errorReportsDetail: 'They hold none of your progress.',
     discard: 'Delete these and continue',
-    stillDamaged: 'The records still cannot be read.',
+    confirmTitle: 'Delete the damaged records?',
+    confirmMessage:
+      'This cannot be undone. A read error can be temporary, so delete them only if this screen returns after you close and reopen the app.',
+    confirm: 'Delete',
+    stillDamaged: 'Still unreadable. Try closing and reopening the app.',
     storageFailed: 'The phone’s storage did not respond. Nothing has been changed.',
   },
   crash: {

@@ -17,7 +17,7 @@ export const recovery: JapaneseTable<typeof english> = {
   },
   records: {
     title: '一部の記録を読み込めません',
-    message: '復習の予定、連続記録、ブックマークは無事です。何も変更していません。',
+    message: '復習の予定、連続記録、ブックマークはそのまま残っています。',
     listTitle: '壊れている記録',
     logs: '過去の解答履歴 {{count}}件',
     logsDetail: '正答率と復習の予定には反映済みです。',
@@ -27,7 +27,11 @@ export const recovery: JapaneseTable<typeof english> = {
     errorReports: 'エラーレポート',
     errorReportsDetail: '学習記録は含まれていません。',
     discard: 'これらを削除して続ける',
-    stillDamaged: '再試行しましたが、読み込めませんでした。',
+    confirmTitle: '壊れた記録を削除しますか？',
+    confirmMessage:
+      '元には戻せません。一時的なエラーのこともあるため、アプリを開き直してもこの画面が出る場合に削除してください。',
+    confirm: '削除する',
+    stillDamaged: 'まだ読み込めません。アプリを開き直してみてください。',
     storageFailed: '端末のストレージが応答しませんでした。記録はそのまま残っています。',
   },
   crash: {

@@ -19,6 +19,11 @@ async function launchWithDamagedKeys(keyPattern: RegExp) {
   return services;
 }
 
+async function deleteRecords() {
+  await pressButton('Delete these and continue');
+  await pressButton('Delete');
+}
+
 it.each([
   [/^reviewLogs/, 'Log of 400 older answers'],
   [/^mockAttempts/, '2 more mock exams'],
@@ -34,14 +39,14 @@ it('says so when a retry finds the same damage', async () => {
 
   await pressButton('Retry');
 
-  expect(screen.getByText('The records still cannot be read.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Still unreadable/)).toBeOnTheScreen();
 });
 
 it('says so when storage does not respond', async () => {
   const { storage } = await launchWithDamagedKeys(/^reviewLogs/);
   storage.failsReads = true;
 
-  await pressButton('Delete these and continue');
+  await deleteRecords();
 
   expect(screen.getByText(/storage did not respond/)).toBeOnTheScreen();
 });
@@ -49,7 +54,7 @@ it('says so when storage does not respond', async () => {
 it('opens Home once the damaged records are deleted', async () => {
   await launchWithDamagedKeys(/^(reviewLogs|mockAttempts|errorReports)/);
 
-  await pressButton('Delete these and continue');
+  await deleteRecords();
 
   expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
   expect(screen.getByLabelText(/^\d+ due$/)).toBeOnTheScreen();
@@ -61,4 +66,29 @@ it('opens Home on a restored backup', async () => {
   await restoreBackupText(services, buildBackupText(buildProgress()));
 
   expect(screen.getByLabelText('10 new')).toBeOnTheScreen();
+});
+
+it('deletes nothing when the confirmation is cancelled', async () => {
+  const { storage } = await launchWithDamagedKeys(/^reviewLogs/);
+  const storedValues = new Map(storage.values);
+
+  await pressButton('Delete these and continue');
+  await pressButton('Cancel');
+
+  expect(storage.values).toEqual(storedValues);
+});
+
+it('offers no restore when only the report queue is damaged', async () => {
+  await launchWithDamagedKeys(/^errorReports/);
+
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  expect(screen.queryByText('Restore from a backup')).not.toBeOnTheScreen();
+});
+
+it('checks the records once a failed load has been resolved', async () => {
+  await launchWithDamagedKeys(/^(settings|reviewLogs)/);
+
+  await pressButton('Continue with default settings');
+
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
 });

@@ -37,7 +37,7 @@ export function DamagedRecordList({ records }: { records: RecordSet }): ReactEle
       icon: Timer,
       title: t('recovery.records.moreMocks', { count: mocks.length - MAX_MOCK_ROW_COUNT }),
     },
-    records.hasErrorReports && {
+    records.includesErrorReports && {
       icon: FileText,
       title: t('recovery.records.errorReports'),
       detail: t('recovery.records.errorReportsDetail'),

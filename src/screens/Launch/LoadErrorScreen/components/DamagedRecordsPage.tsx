@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/atoms/Button';
 import { Callout } from '../../../../components/molecules/Callout';
 import { EmptyState } from '../../../../components/molecules/EmptyState';
+import { Dialog } from '../../../../components/organisms/Dialog';
 import { RestoreDialog } from '../../../../components/organisms/RestoreDialog';
 import { StackScreen } from '../../../../components/templates/StackScreen';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useAppStore';
@@ -24,13 +25,15 @@ export function DamagedRecordsPage(): ReactElement | null {
   const dispatch = useAppDispatch();
   const records = useAppSelector(selectDamagedRecords);
   const restoreFlow = useRestoreFlow();
-  const [phase, setPhase] = useState<'idle' | 'reading' | 'stillDamaged' | 'storageFailed'>('idle');
+  const [phase, setPhase] = useState<'idle' | 'working' | 'stillDamaged' | 'storageFailed'>('idle');
+  const [isConfirming, setIsConfirming] = useState(false);
   if (records === null) {
     return null;
   }
 
   async function runRecovery(thunk: AppThunk<Promise<void>>): Promise<void> {
-    setPhase('reading');
+    setIsConfirming(false);
+    setPhase('working');
     try {
       await dispatch(thunk);
       // Shown only if damage remains; otherwise the navigator has removed this screen.
@@ -41,7 +44,8 @@ export function DamagedRecordsPage(): ReactElement | null {
     }
   }
 
-  const isReading = phase === 'reading';
+  const isWorking = phase === 'working';
+  const hasDamagedArchive = records.logChunkIndexes.length + records.mockAttemptIds.length > 0;
   return (
     <>
       <StackScreen>
@@ -53,31 +57,47 @@ export function DamagedRecordsPage(): ReactElement | null {
         />
         <DamagedRecordList records={records} />
         <View style={styles.actions}>
-          {phase !== 'idle' && !isReading && (
+          {phase !== 'idle' && !isWorking && (
             <Callout tone="danger" message={t(`recovery.records.${phase}`)} />
           )}
           <Button
             variant="accent"
             label={t('common.retry')}
-            disabled={isReading}
+            disabled={isWorking}
             onPress={() => runRecovery(recheckDamagedRecords())}
           />
           <Button
             variant="tinted"
             label={t('recovery.records.discard')}
-            disabled={isReading}
-            onPress={() => runRecovery(discardDamagedRecords())}
+            disabled={isWorking}
+            onPress={() => setIsConfirming(true)}
           />
-
-          <Button
-            variant="text"
-            icon={ArchiveRestore}
-            label={t('backup.restore.title')}
-            disabled={isReading}
-            onPress={restoreFlow.pickBackup}
-          />
+          {hasDamagedArchive && (
+            <Button
+              variant="text"
+              icon={ArchiveRestore}
+              label={t('backup.restore.title')}
+              disabled={isWorking}
+              onPress={restoreFlow.pickBackup}
+            />
+          )}
         </View>
       </StackScreen>
+      {isConfirming && (
+        <Dialog
+          title={t('recovery.records.confirmTitle')}
+          message={t('recovery.records.confirmMessage')}
+          actions={[
+            {
+              label: t('recovery.records.confirm'),
+              variant: 'danger',
+              onPress: () => runRecovery(discardDamagedRecords()),
+            },
+            { label: t('common.cancel'), variant: 'text', onPress: () => setIsConfirming(false) },
+          ]}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
       <RestoreDialog flow={restoreFlow} />
     </>
   );
