@@ -37,7 +37,6 @@ export interface HistoryOptions {
   studyDayCount: number;
   mockCount: number;
   now: number;
-  seed?: number;
 }
 
 /** Calls the domain rules directly, because the store would save after each of 100,000 answers. */
@@ -152,7 +151,7 @@ class HistoryGenerator {
 
 /** The same options give the same history. A day holds up to about 3,000 answers or 20 mocks. */
 export function createLargeHistory(options: HistoryOptions): ArchivedProgress {
-  const { logCount, studyDayCount, mockCount, now, seed = 1 } = options;
+  const { logCount, studyDayCount, mockCount, now } = options;
   const answerCount = logCount - mockCount * MOCK_QUESTION_COUNT;
   if (answerCount < studyDayCount) {
     throw new RangeError(
@@ -161,7 +160,7 @@ export function createLargeHistory(options: HistoryOptions): ArchivedProgress {
   }
   const generator = new HistoryGenerator(
     createProgress(questionBank, getStartOfDay(now, -studyDayCount)),
-    createSeededRandom(seed),
+    createSeededRandom(),
   );
   const dailyTotals: Progress['dailyTotals'] = {};
   for (const dayIndex of range(studyDayCount)) {

@@ -41,8 +41,12 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await getButton(page, name).click();
 }
 
+export function getTab(page: Page, name: string): Locator {
+  return page.getByRole('tab', { name });
+}
+
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
+  await getTab(page, name).click();
 }
 
 export async function getShownQuestion(page: Page, language: Language = 'en'): Promise<Question> {
@@ -72,10 +76,15 @@ export async function chooseAnswer(
   await rows.nth(labels.findIndex(label => label?.slice('A. '.length) === text)).click();
 }
 
+/** Good after a ratable answer, otherwise Next. */
+export function getAdvanceButton(page: Page): Locator {
+  return page.getByTestId('rate-good').or(page.getByTestId('next-question'));
+}
+
 /** Answers the study question on screen and moves on with Good or Next. */
 export async function completeQuestion(page: Page, options: AnswerOptions = {}): Promise<void> {
   await chooseAnswer(page, options);
-  await page.getByTestId('rate-good').or(page.getByTestId('next-question')).click();
+  await getAdvanceButton(page).click();
 }
 
 export async function completeQuestions(

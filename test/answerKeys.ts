@@ -1,5 +1,9 @@
 import { questionBank } from '../src/content';
-import type { FigureText, SingleFigure } from '../src/domain/questions/figure';
+import {
+  type FigureText,
+  localizeFigureText,
+  type SingleFigure,
+} from '../src/domain/questions/figure';
 import type { Language } from '../src/domain/questions/language';
 
 interface PlainTable {
@@ -62,8 +66,7 @@ export function getFigure<Type extends SingleFigure['type']>(
 
 export function getTable(questionId: string, language: Language, index = 0): PlainTable {
   const { caption, header, rows } = getFigure(questionId, 'table', index);
-  const localizeText = (text: FigureText): string =>
-    typeof text === 'string' ? text : text[language];
+  const localizeText = (text: FigureText): string => localizeFigureText(text, language);
   return {
     caption: caption === undefined ? undefined : localizeText(caption),
     header: header.map(localizeText),

@@ -9,7 +9,7 @@ import memoize from 'lodash/memoize';
 import { useContext } from 'react';
 import { I18nContext } from 'react-i18next';
 
-import type { FigureText } from '../domain/questions/figure';
+import { type FigureText, localizeFigureText } from '../domain/questions/figure';
 import type { Language } from '../domain/questions/language';
 import { en } from './en';
 import { ja } from './ja';
@@ -38,7 +38,7 @@ export function useLanguage(): Language {
 /** Returns a function that picks the current language from a question, topic or figure text. */
 export function useLocalize(): (text: FigureText) => string {
   const language = useLanguage();
-  return text => (typeof text === 'string' ? text : text[language]);
+  return text => localizeFigureText(text, language);
 }
 
 export type DateStyle = keyof typeof en.common.datePatterns;

@@ -19,7 +19,7 @@ import { LicensesScreen } from '../screens/Settings/LicensesScreen';
 import { NoticeScreen } from '../screens/Settings/NoticeScreen';
 import { QuestionDetailScreen } from '../screens/Study/QuestionDetailScreen';
 import { StudyScreen } from '../screens/Study/StudyScreen';
-import { selectHasLoadError, selectLoadStatus } from '../store/selectors';
+import { selectHasLoadError, selectIsUsable, selectLoadStatus } from '../store/selectors';
 import { useTheme } from '../theme';
 import { MockExamWatcher } from './MockExamWatcher';
 import { TabNavigator } from './TabNavigator';
@@ -30,7 +30,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactElement {
   const { phase } = useAppSelector(selectLoadStatus);
   const hasLoadError = useAppSelector(selectHasLoadError);
-  const isUsable = phase === 'ready' && !hasLoadError;
+  const isUsable = useAppSelector(selectIsUsable);
   const { colors, colorScheme } = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
   const navigationTheme = useMemo(() => {

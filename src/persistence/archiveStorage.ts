@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
-import zipObject from 'lodash/zipObject';
+import range from 'lodash/range';
 
 import type { SubmittedMock } from '../domain/mockExam/mockAttempt';
 import type { Archive } from '../domain/progress/archive';
@@ -18,7 +18,7 @@ import {
 } from './storageKeys';
 import { parseStoredValue, writeValue } from './storedValue';
 
-/** Keys per read, and per progress report of a write. */
+/** Keys per progress report of a write. */
 const BATCH_SIZE = 10;
 
 /** The progress with all its logs and submitted mock exams, oldest first. */
@@ -58,7 +58,7 @@ export async function writeArchive(
 }
 
 export async function readLogChunk(
-  storage: Storage,
+  storage: Pick<Storage, 'get'>,
   generation: string,
   index: number,
 ): Promise<ReviewLog[]> {
@@ -67,12 +67,16 @@ export async function readLogChunk(
 }
 
 export async function readMockAttempt(
-  storage: Storage,
+  storage: Pick<Storage, 'get'>,
   generation: string,
   attemptId: string,
 ): Promise<SubmittedMock> {
   const key = getMockAttemptKey(generation, attemptId);
   return parseStoredValue(submittedMockSchema, key, await storage.get(key));
+}
+
+function serializeLogs(logs: ReviewLog[]): string[] {
+  return logs.map(log => JSON.stringify(log));
 }
 
 /** Takes a record from `unsavedArchive` when it is there, so that export works while saves fail. */
@@ -84,32 +88,25 @@ export async function readFullHistory(
   onProgress: ProgressCallback,
 ): Promise<FullHistory> {
   const unsavedValues = new Map(listArchiveEntries(generation, unsavedArchive));
-  const logChunkKeys = new Set(listLogChunkKeys(generation, progress));
-  const reviewLogTexts: string[] = [];
-  const mockAttemptTexts: string[] = [];
-  const appendLogs = (logs: ReviewLog[]): void => {
-    reviewLogTexts.push(...logs.map(log => JSON.stringify(log)));
+  const source: Pick<Storage, 'get'> = {
+    get: async key =>
+      unsavedValues.has(key) ? JSON.stringify(unsavedValues.get(key)) : storage.get(key),
   };
-  const batches = chunk(
-    [...logChunkKeys, ...listMockAttemptKeys(generation, progress)],
-    BATCH_SIZE,
-  );
-  for (const [batchIndex, keys] of batches.entries()) {
-    const storedKeys = keys.filter(key => !unsavedValues.has(key));
-    const storedTexts = zipObject(storedKeys, await storage.getMany(storedKeys));
-    for (const key of keys) {
-      const text = unsavedValues.has(key)
-        ? JSON.stringify(unsavedValues.get(key))
-        : storedTexts[key];
-      if (logChunkKeys.has(key)) {
-        appendLogs(parseStoredValue(reviewLogsSchema, key, text));
-      } else {
-        mockAttemptTexts.push(JSON.stringify(parseStoredValue(submittedMockSchema, key, text)));
-      }
-    }
-    await onProgress((batchIndex + 1) / batches.length);
+  const { logChunkCount, mockSummaries, recentLogs } = progress;
+  const recordCount = logChunkCount + mockSummaries.length;
+
+  const reviewLogTexts: string[] = [];
+  for (const index of range(logChunkCount)) {
+    reviewLogTexts.push(...serializeLogs(await readLogChunk(source, generation, index)));
+    await onProgress((index + 1) / recordCount);
   }
-  appendLogs(progress.recentLogs);
+  reviewLogTexts.push(...serializeLogs(recentLogs));
+
+  const mockAttemptTexts: string[] = [];
+  for (const [index, { id }] of mockSummaries.entries()) {
+    mockAttemptTexts.push(JSON.stringify(await readMockAttempt(source, generation, id)));
+    await onProgress((logChunkCount + index + 1) / recordCount);
+  }
   return { progress, reviewLogTexts, mockAttemptTexts };
 }
 

@@ -1,12 +1,12 @@
 import noop from 'lodash/noop';
 
 import type { AppThunk } from './rootReducer';
-import { selectHasLoadError, selectIsReady, selectSettings } from './selectors';
+import { selectIsUsable, selectSettings } from './selectors';
 
 /** A load error must change nothing stored, so reports stay in memory until it is resolved. */
 export function flushErrorReports(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { errorReports }) => {
-    if (selectIsReady(getState()) && !selectHasLoadError(getState())) {
+    if (selectIsUsable(getState())) {
       // Reporting a failed flush would recurse. Its reports stay queued for the next one.
       await errorReports.flush().catch(noop);
     }

@@ -5,7 +5,7 @@ import type { DailyChallenge } from '../domain/dailyChallenge/dailyChallenge';
 import type { RunningMock } from '../domain/mockExam/mockAttempt';
 import { recordMockSubmission } from '../domain/mockExam/submitMock';
 import { type ArchivedProgress, closeLogChunks, EMPTY_ARCHIVE } from '../domain/progress/archive';
-import { createProgress, setBookmarked } from '../domain/progress/progress';
+import { createProgress, removeMockSummaries, setBookmarked } from '../domain/progress/progress';
 import { recordAnswer, recordRating } from '../domain/study/answer';
 import {
   answerRated,
@@ -44,8 +44,7 @@ export const historySlice = createSlice({
       state.progress.runningMock = null;
     },
     mockAttemptDeleted(state, { payload }: PayloadAction<{ attemptId: string }>) {
-      const { mockSummaries } = current(state).progress;
-      state.progress.mockSummaries = mockSummaries.filter(({ id }) => id !== payload.attemptId);
+      state.progress = removeMockSummaries(current(state).progress, [payload.attemptId]);
     },
   },
   extraReducers: builder =>
@@ -67,9 +66,7 @@ export const historySlice = createSlice({
         state.archive.logChunks.push(
           ...payload.logChunkIndexes.map(index => ({ index, logs: [] })),
         );
-        state.progress.mockSummaries = current(state).progress.mockSummaries.filter(
-          ({ id }) => !payload.mockAttemptIds.includes(id),
-        );
+        state.progress = removeMockSummaries(current(state).progress, payload.mockAttemptIds);
       })
       .addCase(answerSubmitted, (state, { payload }) => {
         const { progress, archive } = current(state);

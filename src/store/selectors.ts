@@ -28,6 +28,10 @@ export const selectDamagedRecords = (state: RootState): RecordSet | null =>
 export const selectHasLoadError = (state: RootState): boolean =>
   selectLoadStatus(state).phase === 'failed' || selectDamagedRecords(state) !== null;
 
+/** The data has loaded, and no load error is waiting for the learner. */
+export const selectIsUsable = (state: RootState): boolean =>
+  selectIsReady(state) && !selectHasLoadError(state);
+
 export const selectNow = (state: RootState): number => state.clock.now;
 
 export const selectToday = (state: RootState): LocalDate => state.clock.today;

@@ -2,7 +2,6 @@ import { questionBank } from '../content';
 import {
   createDailyChallenge,
   type DailyChallenge,
-  getCurrentChallenge,
   getUnansweredIds,
 } from '../domain/dailyChallenge/dailyChallenge';
 import { getCard } from '../domain/progress/progress';
@@ -18,6 +17,7 @@ import {
   type SessionItem,
   type StudyRequest,
 } from '../domain/study/session';
+import { selectCurrentChallenge } from './challengeSelectors';
 import { clockTicked } from './clockSlice';
 import { answerRated, answerSubmitted } from './events';
 import { dailyChallengeCreated } from './historySlice';
@@ -28,7 +28,6 @@ import {
   selectReviewQueue,
   selectSession,
   selectSettings,
-  selectToday,
 } from './selectors';
 import { sessionAdvanced, sessionStarted } from './sessionSlice';
 
@@ -48,13 +47,12 @@ function createSessionItem(questionId: string, random: RandomSource): SessionIte
 function openDailyChallenge(): AppThunk<DailyChallenge> {
   return (dispatch, getState, { services }) => {
     const state = getState();
-    const progress = selectProgress(state);
-    const storedChallenge = getCurrentChallenge(progress, selectToday(state));
+    const storedChallenge = selectCurrentChallenge(state);
     if (storedChallenge !== null) {
       return storedChallenge;
     }
     const challenge = createDailyChallenge(
-      progress,
+      selectProgress(state),
       questionBank,
       selectNow(state),
       services.random,

@@ -1,14 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { spacing } from '../../theme';
-import { AppText } from '../atoms/AppText';
 import { Button } from '../atoms/Button';
 import { NavyCard } from '../atoms/Card';
 import type { LucideIcon } from '../atoms/Icon';
-import { IconBadge } from '../atoms/IconBadge';
+import { NavySummary } from './NavySummary';
 
 interface ActionCardProps {
   icon: LucideIcon;
@@ -26,26 +22,16 @@ export function ActionCard({
   actionLabel,
   onActionPress,
 }: ActionCardProps): ReactElement {
-  const hasRoomForIcon = !useIsLargeText();
   return (
     <NavyCard>
-      <View style={styles.summary}>
-        {hasRoomForIcon && <IconBadge icon={icon} color="accent" background="navyControl" />}
-        <View style={styles.texts}>
-          <AppText role="heading" variant="stem" color="onNavy">
-            {title}
-          </AppText>
-          <AppText variant="note" color="onNavySecondary">
-            {message}
-          </AppText>
-        </View>
-      </View>
+      <NavySummary
+        icon={icon}
+        color="accent"
+        background="navyControl"
+        title={title}
+        message={message}
+      />
       <Button variant="accent" icon={Play} label={actionLabel} onPress={onActionPress} />
     </NavyCard>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PASS_LINE_PERCENT } from '../../domain/mockExam/mockAttempt';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { formatPercent } from '../../i18n/formatPercent';
 import { spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { ProgressBar } from '../atoms/ProgressBar';
@@ -35,7 +36,7 @@ export function PassLineRow({
           </AppText>
         )}
         <AppText variant="note" weight="bold" font="figures" style={styles.percent}>
-          {`${percent}%`}
+          {formatPercent(percent)}
         </AppText>
       </View>
       <ProgressBar

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import { extractNumbers, getFigure, getKeyText, getStem, getTable } from '../../../test/answerKeys';
+import { localizeFigureText } from '../../domain/questions/figure';
 import { LANGUAGES, type Language } from '../../domain/questions/language';
 
 /** Returns the values listed on the second line of the stem. */
@@ -31,9 +32,7 @@ describe.each(LANGUAGES)('descriptive-statistics answer keys (%s)', language => 
   test('descriptive-statistics-03: the key is the interquartile range of the store that it names', () => {
     const keyText = getKeyText('descriptive-statistics-03', language);
     const interquartileRanges = getFigure('descriptive-statistics-03', 'box')
-      .boxes.filter(({ name }) =>
-        keyText.includes(typeof name === 'string' ? name : name[language]),
-      )
+      .boxes.filter(({ name }) => keyText.includes(localizeFigureText(name, language)))
       .map(({ q1, q3 }) => q3 - q1);
 
     expect(keyText).toMatch(/四分位範囲|interquartile range/);

@@ -5,6 +5,7 @@ import {
   getKeyText,
   getStem,
 } from '../../../test/answerKeys';
+import { localizeFigureText } from '../../domain/questions/figure';
 import { LANGUAGES } from '../../domain/questions/language';
 
 describe.each(LANGUAGES)('poc-design answer keys (%s)', language => {
@@ -13,7 +14,7 @@ describe.each(LANGUAGES)('poc-design answer keys (%s)', language => {
     const { categories, series } = getFigure(id, 'bar');
     const capacities = series.flatMap(({ values }) => values);
     const stepNames = categories.map(category =>
-      (typeof category === 'string' ? category : category[language]).toLowerCase(),
+      localizeFigureText(category, language).toLowerCase(),
     );
     // The Japanese "per day" (1日) is a unit, not a quantity.
     const [arrivalCount] = extractNumbers(getStem(id, language).replace(/1日/g, ''));

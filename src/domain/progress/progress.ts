@@ -90,3 +90,9 @@ export function setBookmarked(
 ): Progress {
   return replaceCard(progress, { ...getCard(progress, questionId), bookmarked });
 }
+
+/** The answers of the removed attempts stay in the log and its totals. */
+export function removeMockSummaries(progress: Progress, attemptIds: string[]): Progress {
+  const mockSummaries = progress.mockSummaries.filter(({ id }) => !attemptIds.includes(id));
+  return { ...progress, mockSummaries };
+}

@@ -1,7 +1,11 @@
-import type { LocalizedText } from './language';
+import type { Language, LocalizedText } from './language';
 
 /** A plain string reads the same in every language: a number, an identifier or code. */
 export type FigureText = string | LocalizedText;
+
+export function localizeFigureText(text: FigureText, language: Language): string {
+  return typeof text === 'string' ? text : text[language];
+}
 
 export interface TableFigure {
   type: 'table';

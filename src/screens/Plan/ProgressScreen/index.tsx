@@ -9,6 +9,7 @@ import { StatRow } from '../../../components/molecules/StatRow';
 import { ReviewButton } from '../../../components/organisms/ReviewButton';
 import { StackScreen } from '../../../components/templates/StackScreen';
 import { useFocusedSelector } from '../../../hooks/useFocusedSelector';
+import { formatPercent } from '../../../i18n/formatPercent';
 import { selectStudyTotals } from '../../../store/progressSelectors';
 import { AreaReadinessCard } from './components/AreaReadinessCard';
 import { ForecastCard } from './components/ForecastCard';
@@ -34,7 +35,10 @@ export function ProgressScreen(): ReactElement {
             stats={[
               { label: t('progress.totals.studyDays'), value: String(totals.studyDayCount) },
               { label: t('progress.totals.answers'), value: String(totals.answerCount) },
-              { label: t('progress.totals.accuracy'), value: `${totals.accuracyPercent}%` },
+              {
+                label: t('progress.totals.accuracy'),
+                value: formatPercent(totals.accuracyPercent),
+              },
             ]}
           />
           <AreaReadinessCard />

@@ -20,20 +20,20 @@ export function LineChart({ figure }: { figure: CategoryChartFigure }): ReactEle
 
   function renderPlot(plot: Plot): ReactElement {
     const lowestLabelY = plot.getY(Math.min(...yAxis.ticks)) - lineHeight / 2;
-    const lines = series.map(({ values }) =>
-      values.map((value, index) => {
+    const lines = series.map(({ values }) => {
+      const yCoordinates = values.map(plot.getY);
+      return values.map((value, index) => {
         const y = plot.getY(value);
         const isLabelBelow =
-          isSteepMinimum(values.map(plot.getY), index, lineHeight) &&
-          y + labelOffset < lowestLabelY;
+          isSteepMinimum(yCoordinates, index, lineHeight) && y + labelOffset < lowestLabelY;
         return {
           value,
           x: getBandCenter(index, names.length, plot.width),
           y,
           labelY: isLabelBelow ? y + labelOffset : y - labelOffset,
         };
-      }),
-    );
+      });
+    });
     return (
       <>
         {showValues &&

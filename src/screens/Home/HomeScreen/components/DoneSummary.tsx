@@ -1,18 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/atoms/AppText';
-import { IconBadge } from '../../../../components/atoms/IconBadge';
+import { NavySummary } from '../../../../components/molecules/NavySummary';
 import { getStartOfDate } from '../../../../domain/time/localDate';
 import { useFocusedSelector } from '../../../../hooks/useFocusedSelector';
-import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
 import { selectCurrentChallenge } from '../../../../store/challengeSelectors';
 import { selectNextReviewDay } from '../../../../store/progressSelectors';
 import { selectReviewQueue } from '../../../../store/selectors';
-import { spacing } from '../../../../theme';
 
 function useNextReviewMessage(): string {
   const { t } = useTranslation();
@@ -44,23 +40,13 @@ export function DoneSummary(): ReactElement {
   const { t } = useTranslation();
   const isChallengeOpen = !useFocusedSelector(selectCurrentChallenge)?.completed;
   const nextReviewMessage = useNextReviewMessage();
-  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
-      {!isLargeText && <IconBadge icon={Check} color="onAccent" background="accent" />}
-      <View style={styles.texts}>
-        <AppText role="heading" variant="stem" color="onNavy">
-          {t(isChallengeOpen ? 'home.done.challengeLeft' : 'plan.sentences.done')}
-        </AppText>
-        <AppText variant="note" color="onNavySecondary">
-          {nextReviewMessage}
-        </AppText>
-      </View>
-    </View>
+    <NavySummary
+      icon={Check}
+      color="onAccent"
+      background="accent"
+      title={t(isChallengeOpen ? 'home.done.challengeLeft' : 'plan.sentences.done')}
+      message={nextReviewMessage}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-});

@@ -12,6 +12,7 @@ import { IconButton } from '../../../../components/atoms/IconButton';
 import { Touchable } from '../../../../components/atoms/Touchable';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
+import { formatPercent } from '../../../../i18n/formatPercent';
 import type { MockHistoryEntry } from '../../../../store/mockSelectors';
 import { createThemedStyles, radii, spacing } from '../../../../theme';
 
@@ -72,7 +73,7 @@ export const AttemptRow = memo(({ entry, onDelete }: AttemptRowProps): ReactElem
         >
           <View style={[styles.score, entry.isPassed && styles.passedScore]}>
             <AppText variant="stem" font="figures" color={entry.isPassed ? 'onAccent' : 'text'}>
-              {`${entry.percent}%`}
+              {formatPercent(entry.percent)}
             </AppText>
           </View>
           <View style={styles.texts}>

@@ -10,6 +10,7 @@ import { StatRow } from '../../../../components/molecules/StatRow';
 import { PASS_LINE_PERCENT } from '../../../../domain/mockExam/mockAttempt';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
 import { useFormatDate } from '../../../../i18n';
+import { formatPercent } from '../../../../i18n/formatPercent';
 import type { MockHistoryEntry } from '../../../../store/mockSelectors';
 import { spacing, useTheme } from '../../../../theme';
 import { PASS_LINE_STROKE, TrendPlot } from './TrendPlot';
@@ -26,7 +27,7 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
   const pointCount = POINT_COUNTS[useIsLargeText() ? 'largeText' : 'normalText'];
   const recentEntries = history.slice(0, pointCount).reverse();
   const label = t('mock.history.trendLabel', {
-    scores: recentEntries.map(({ percent }) => `${percent}%`).join(', '),
+    scores: recentEntries.map(({ percent }) => formatPercent(percent)).join(', '),
     passLine: PASS_LINE_PERCENT,
   });
   return (
@@ -55,13 +56,9 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
         <View style={styles.scores}>
           {recentEntries.map(({ id, percent, submittedAt }) => (
             <View key={id} style={styles.score}>
-              <AppText
-                variant="caption"
-                weight="bold"
-                font="figures"
-                color="onNavy"
-                centered
-              >{`${percent}%`}</AppText>
+              <AppText variant="caption" weight="bold" font="figures" color="onNavy" centered>
+                {formatPercent(percent)}
+              </AppText>
               <AppText variant="caption" font="figures" color="onNavySecondary" centered>
                 {formatDate(submittedAt, 'numericMonthAndDay')}
               </AppText>
@@ -73,7 +70,7 @@ export function TrendCard({ history }: { history: MockHistoryEntry[] }): ReactEl
         stats={[
           {
             label: t('mock.history.best'),
-            value: `${Math.max(...history.map(entry => entry.percent))}%`,
+            value: formatPercent(Math.max(...history.map(entry => entry.percent))),
           },
           {
             label: t('mock.history.passedCount'),

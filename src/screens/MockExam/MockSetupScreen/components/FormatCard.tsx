@@ -11,13 +11,14 @@ import {
   PASS_LINE_PERCENT,
 } from '../../../../domain/mockExam/mockAttempt';
 import { useIsLargeText } from '../../../../hooks/useIsLargeText';
+import { formatPercent } from '../../../../i18n/formatPercent';
 import { createThemedStyles, spacing } from '../../../../theme';
 import { IconNote } from '../../components/IconNote';
 
 const FACTS = [
   { key: 'questions', value: String(MOCK_QUESTION_COUNT), color: 'onNavy' },
   { key: 'minutes', value: String(MOCK_DURATION_SEC / 60), color: 'onNavy' },
-  { key: 'passLine', value: `${PASS_LINE_PERCENT}%`, color: 'accent' },
+  { key: 'passLine', value: formatPercent(PASS_LINE_PERCENT), color: 'accent' },
 ] as const;
 
 export function FormatCard(): ReactElement {

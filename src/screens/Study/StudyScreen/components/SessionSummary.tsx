@@ -16,6 +16,7 @@ import { countCorrect, toPercent } from '../../../../domain/statistics/accuracy'
 import { getMissedLogs, getSessionLogs, type StudySession } from '../../../../domain/study/session';
 import { useAppSelector } from '../../../../hooks/useAppStore';
 import { useStartStudy } from '../../../../hooks/useStartStudy';
+import { formatPercent } from '../../../../i18n/formatPercent';
 import { selectProgress } from '../../../../store/selectors';
 import { spacing } from '../../../../theme';
 import { Celebration } from './Celebration';
@@ -68,7 +69,7 @@ export function SessionSummary({ session }: { session: StudySession }): ReactEle
             { label: t('study.summary.answered'), value: String(results.length) },
             {
               label: t('study.summary.accuracy'),
-              value: `${toPercent(countCorrect(results), results.length)}%`,
+              value: formatPercent(toPercent(countCorrect(results), results.length)),
             },
           ]}
         />
