@@ -91,11 +91,11 @@ class HistoryGenerator {
   }
 
   private chooseRating(): CorrectRating {
-    const draw = this.random();
-    if (draw < 0.15) {
+    const randomValue = this.random();
+    if (randomValue < 0.15) {
       return 'hard';
     }
-    return draw < 0.85 ? 'good' : 'easy';
+    return randomValue < 0.85 ? 'good' : 'easy';
   }
 
   private answerQuestion(questionId: string, source: StudySource): void {

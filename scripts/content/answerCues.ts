@@ -17,7 +17,7 @@ export interface AnswerCue {
 }
 
 /** 35 to 43 questions out of 155. */
-const POSITION_RANGE = { minPercent: 22.5, maxPercent: 28 };
+const CORRECT_INDEX_RANGE = { minPercent: 22.5, maxPercent: 28 };
 /** Two-sided: a key that is rarely the longest choice is a cue too. */
 const LENGTH_RANGE = { minPercent: 17, maxPercent: 33 };
 const ABSOLUTE_TERM_RANGE = { minPercent: 0, maxPercent: 10 };
@@ -60,12 +60,12 @@ function hasAbsoluteTermCue({ choices, correctIndex }: Question, language: Langu
   return hasTerm.includes(true) && hasTerm[correctIndex] === false;
 }
 
-function measurePositionCues(questions: Question[]): AnswerCue[] {
+function measureCorrectIndexCues(questions: Question[]): AnswerCue[] {
   return range(CHOICE_COUNT).map(index => ({
     fieldPath: ['correctIndex'],
     description: `index ${index} is correct`,
     percent: getMeanPercent(questions, question => question.correctIndex === index),
-    ...POSITION_RANGE,
+    ...CORRECT_INDEX_RANGE,
   }));
 }
 
@@ -101,7 +101,7 @@ function measureWordingCues(questions: Question[], language: Language): AnswerCu
 /** Omits a cue that no question applies to. */
 export function measureAnswerCues(questions: Question[]): AnswerCue[] {
   return [
-    ...measurePositionCues(questions),
+    ...measureCorrectIndexCues(questions),
     ...LANGUAGES.flatMap(language => measureWordingCues(questions, language)),
   ].filter(cue => !Number.isNaN(cue.percent));
 }

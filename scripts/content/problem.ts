@@ -8,7 +8,7 @@ export interface FieldProblem {
 
 export interface Problem {
   file: string;
-  /** The question's id, or its position in the file when it has no id. */
+  /** The question's id, or its index in the file when it has no id. */
   question?: string;
   fieldPath?: FieldPath;
   message: string;

@@ -3,14 +3,14 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has screen readers speak `message` when the component appears and whenever it changes. */
+/** Announces `message` to screen readers when the component appears and whenever it changes. */
 export function useAnnouncement(message: string): void {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
 
-/** Has screen readers speak `message` when it changes, but not when the component appears. */
+/** Announces `message` to screen readers when it changes, but not when the component appears. */
 export function useChangeAnnouncement(message: string): void {
   const previousMessage = useRef(message);
   useEffect(() => {

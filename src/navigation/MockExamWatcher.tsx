@@ -67,7 +67,7 @@ function useOpenPendingResult(navigation: RootNavigation): void {
   }, [attemptId, dispatch, navigation]);
 }
 
-/** Resumes, times and concludes a mock exam, whichever screen is open. */
+/** Resumes, times and auto-submits a mock exam, whichever screen is open. */
 export function MockExamWatcher(): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const mock = useAppSelector(selectRunningMock);

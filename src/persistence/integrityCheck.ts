@@ -9,7 +9,7 @@ import { readErrorReports } from './errorReportQueue';
 import { PROGRESS_KEY } from './storageKeys';
 import { StoredDataError } from './storedValue';
 
-/** Records of each kind checked per launch. The limit keeps that cost flat as the history grows. */
+/** Records of each kind checked per launch. The limit bounds that cost for any history. */
 const LAUNCH_SAMPLE_SIZE = 10;
 
 /** Identifies stored values that the app can start without. */

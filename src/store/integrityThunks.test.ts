@@ -69,7 +69,7 @@ describe('checkLaunchRecords', () => {
     expect(selectHasLoadError((await device.launch()).state)).toBe(true);
   });
 
-  it('does not take a record that is waiting to be saved for a missing one', async () => {
+  it('does not report an unsaved record as missing', async () => {
     const device = await new TestDevice(STORED_VALUES).launch();
     device.storage.failsWrites = true;
     await device.dispatch(submitMock());
@@ -165,7 +165,7 @@ describe('recovery from damaged records', () => {
     expect(device.storage.writeCount).toBe(0);
   });
 
-  it('lets the learner go on and export when the discard cannot be saved', async () => {
+  it('clears the load error and allows an export when the discard cannot be saved', async () => {
     const device = await launchWithDamagedKeys(RECORD_KEYS, ' '.repeat(2_000_001));
     device.storage.failsWrites = true;
     await device.dispatch(discardDamagedRecords());

@@ -16,7 +16,7 @@ function enqueueDamageSearch(
     });
 }
 
-/** Finds all the damage at once, so that the learner is asked about it only once. */
+/** Finds every damaged record in one pass, so that the learner is asked about it only once. */
 function checkAllRecords(): AppThunk<Promise<void>> {
   return async dispatch => {
     const damagedRecords = await dispatch(

@@ -140,7 +140,7 @@ describe('undoRequested', () => {
     expect(device.progress.recentLogs).toMatchObject([{ rating: 'easy' }]);
   });
 
-  it('reaches only one answer back', async () => {
+  it('undoes only the latest answer', async () => {
     const device = await launchDevice();
     await device.runSession(DRILL, 2);
     await device.dispatch(undoRequested());

@@ -51,8 +51,8 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  // A large label needs the icon's room.
-  const hasRoomForIcon = !useIsLargeText();
+  // At a large font scale `icon` is hidden, to widen `label`.
+  const isIconVisible = !useIsLargeText();
   const { background, content } = touchableProps.disabled
     ? DISABLED_COLORS
     : VARIANT_COLORS[variant];
@@ -67,7 +67,7 @@ export function Button({
         style,
       ]}
     >
-      {icon && hasRoomForIcon && <Icon icon={icon} color={content} size={compact ? 18 : 20} />}
+      {icon && isIconVisible && <Icon icon={icon} color={content} size={compact ? 18 : 20} />}
       <AppText
         variant={compact ? 'note' : 'label'}
         weight="bold"

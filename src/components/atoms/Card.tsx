@@ -8,7 +8,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[useStyles().card, style]} />;
 }
 
-/** The card that leads a screen. Its content takes the `onNavy` colours. */
+/** The primary card of a screen. Its content takes the `onNavy` colours. */
 export function NavyCard({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[useStyles().navyCard, style]} />;
 }

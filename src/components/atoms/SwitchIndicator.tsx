@@ -10,7 +10,7 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 4;
 
-/** The picture of a switch. The control around it has the role, the state and the touch target. */
+/** A presentational switch. The control around it has the role, the state and the touch target. */
 export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
   const translateX = useAnimatedTarget(isOn ? THUMB_TRAVEL : 0);

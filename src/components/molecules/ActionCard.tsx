@@ -14,7 +14,7 @@ interface ActionCardProps {
   onActionPress: () => void;
 }
 
-/** A navy card that sums up a tab and starts its study session. */
+/** A navy card that summarizes a tab and starts its study session. */
 export function ActionCard({
   icon,
   title,

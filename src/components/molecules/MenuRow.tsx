@@ -20,7 +20,7 @@ interface RowLabelProps {
   isDestructive?: boolean;
 }
 
-/** Large text takes the width of the decorative icon. */
+/** At a large font scale `icon` is hidden. */
 function RowLabel({ title, detail, icon, isDestructive = false }: RowLabelProps): ReactElement {
   const isLargeText = useIsLargeText();
   const color = isDestructive ? 'danger' : 'text';
@@ -48,7 +48,7 @@ function RowLabel({ title, detail, icon, isDestructive = false }: RowLabelProps)
   );
 }
 
-/** A row that only states something. */
+/** A non-interactive row. */
 export function InfoRow(labelProps: RowLabelProps): ReactElement {
   return (
     <View accessible style={[styles.row, styles.line]}>

@@ -16,7 +16,7 @@ import { useShowToast } from './Toast';
 
 /**
  * Deletes the progress once the keyword is typed. Mount it outside any `ScrollView`, which would
- * spend the first tap on closing the keyboard.
+ * consume the first tap to dismiss the keyboard.
  */
 export function ResetDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { TapGuard } from '../atoms/TapGuard';
 
 const RestartContext = createContext<() => void>(noop);
 
-/** Returns a function to call when a screen or a modal goes away and uncovers other controls. */
+/** Returns a function to call when a screen or a modal closes and exposes other controls. */
 export function useRestartTapGuard(): () => void {
   return useContext(RestartContext);
 }

@@ -40,7 +40,7 @@ export function countPlannedPractice(
 
 /**
  * Fills the positions of the unseen cards from `unseenCards`, in order. Unseen cards differ only by
- * the nearly equal weights of their areas, which would otherwise serve one area for days on end.
+ * the nearly equal weights of their areas, which would otherwise repeat one area for days.
  */
 function restoreIntroductionOrder(rankedCards: Card[], unseenCards: Card[]): Card[] {
   const remainingCards = [...unseenCards];

@@ -6,7 +6,7 @@ import type { Question } from '../questions/question';
 import type { QuestionBank } from '../questions/questionBank';
 import { containsTerm, normalizeText, parseQuery } from './searchText';
 
-/** A space in Japanese text that starts no Latin word. Nobody types it: `p値` finds `p 値`. */
+/** A space in Japanese text that starts no Latin word. Queries omit it: `p値` finds `p 値`. */
 const TYPESETTING_SPACE_PATTERN = / (?![a-z])/gi;
 
 /** The normalized text of one question, in every language. */

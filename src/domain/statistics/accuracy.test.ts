@@ -36,7 +36,7 @@ describe('getTopicAccuracy', () => {
     expect(getAccuracy(buildResults(2, 3))).toMatchObject({ percent: 40, band: 'red' });
   });
 
-  it('bands the rounded percentage, so 11 of 13 (84.6%) is green', () => {
+  it('classifies the rounded percentage, so 11 of 13 (84.6%) is green', () => {
     expect(getAccuracy(buildResults(11, 2))).toMatchObject({ percent: 85, band: 'green' });
   });
 

@@ -108,7 +108,7 @@ describe('a render error', () => {
 
   afterEach(() => jest.mocked(console.error).mockRestore());
 
-  it('shows a recovery screen that leads back to Home with the answer kept', async () => {
+  it('shows a recovery screen that navigates back to Home with the answer kept', async () => {
     await crashAfterOneAnswer();
 
     await pressButton('Back to Home');

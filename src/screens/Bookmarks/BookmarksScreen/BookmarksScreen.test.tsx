@@ -29,7 +29,7 @@ function getListedTopics() {
     .map(({ props }) => [props.children].flat().join(''));
 }
 
-it('leads from the empty state to all questions', async () => {
+it('navigates from the empty state to all questions', async () => {
   await openBookmarks([]);
 
   await pressButton('Browse questions');

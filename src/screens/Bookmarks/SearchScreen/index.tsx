@@ -30,10 +30,10 @@ export function SearchScreen(): ReactElement {
   // The typed character is drawn before the rows that match it.
   const deferredQuery = useDeferredValue(query);
   const questions = useFocusedSelector(state => selectSearchResults(state, deferredQuery, filters));
-  const resultCount = t('common.questionCount', { count: questions.length });
+  const resultCountLabel = t('common.questionCount', { count: questions.length });
   const listRef = useRef<FlatList<Question>>(null);
 
-  useChangeAnnouncement(resultCount);
+  useChangeAnnouncement(resultCountLabel);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [deferredQuery]);
@@ -61,7 +61,7 @@ export function SearchScreen(): ReactElement {
               <View>
                 <FilterChips filters={filters} onChange={setFilters} />
                 <AppText role="status" variant="caption" color="secondaryText">
-                  {resultCount}
+                  {resultCountLabel}
                 </AppText>
               </View>
             }

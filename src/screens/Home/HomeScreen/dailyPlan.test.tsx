@@ -201,7 +201,7 @@ describe('when the plan is done', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('does not call the day done while the challenge is open', async () => {
+  it('does not show the done heading while the challenge is incomplete', async () => {
     await renderApp({ settings });
 
     expect(screen.getByText('Only the challenge is left')).toBeOnTheScreen();

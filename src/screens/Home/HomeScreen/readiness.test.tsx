@@ -53,7 +53,7 @@ it('explains that the estimate does not predict a pass', async () => {
   ).toBeOnTheScreen();
 });
 
-it('leads to the estimate by area', async () => {
+it('navigates to the estimate by area', async () => {
   const progress = questionBank.questions
     .slice(0, 20)
     .reduce((answered, { id }) => addAnswer(answered, id), buildProgress());

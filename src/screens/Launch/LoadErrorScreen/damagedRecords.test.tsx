@@ -34,7 +34,7 @@ it.each([
   expect(screen.getByText(expectedRow)).toBeOnTheScreen();
 });
 
-it('says so when a retry finds the same damage', async () => {
+it('shows a message when a retry finds the same damage', async () => {
   await launchWithDamagedKeys(/^reviewLogs/);
 
   await pressButton('Retry');
@@ -42,7 +42,7 @@ it('says so when a retry finds the same damage', async () => {
   expect(screen.getByText(/^Still unreadable/)).toBeOnTheScreen();
 });
 
-it('says so when storage does not respond', async () => {
+it('shows a message when storage does not respond', async () => {
   const { storage } = await launchWithDamagedKeys(/^reviewLogs/);
   storage.failsReads = true;
 

@@ -127,7 +127,7 @@ describe('sharing', () => {
     ]);
   });
 
-  it('says so when the share sheet fails', async () => {
+  it('shows a message when the share sheet fails', async () => {
     const { sharing } = await renderResult(buildShortAttempt());
     jest.spyOn(sharing, 'shareText').mockRejectedValue(new Error('No activity'));
 

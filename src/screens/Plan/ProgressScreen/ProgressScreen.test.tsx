@@ -82,7 +82,7 @@ describe('the review forecast', () => {
     expect(screen.getByLabelText('Saturday, January 16: 2 due')).toBeOnTheScreen();
   });
 
-  it('says so when nothing falls due', async () => {
+  it('shows a message when nothing falls due', async () => {
     await openProgress([buildReviewCard({ due: NOW + 7 * DAY_MS })]);
 
     expect(screen.getByText('Nothing falls due in these days.')).toBeOnTheScreen();

@@ -205,7 +205,7 @@ describe('restore', () => {
     expect(screen.queryByText('Restore this backup?')).not.toBeOnTheScreen();
   });
 
-  it('says so when the picker fails', async () => {
+  it('shows a message when the picker fails', async () => {
     const services = await renderSettings();
     jest.spyOn(services.filePicker, 'pickFile').mockRejectedValue(new Error('No file provider'));
 

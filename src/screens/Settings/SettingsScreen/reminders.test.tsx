@@ -207,7 +207,7 @@ describe('the schedule', () => {
     expect(schedule).not.toHaveBeenCalled();
   });
 
-  it('survives a failed load', async () => {
+  it('is unchanged after a failed load', async () => {
     const services = await renderApp({ settings });
 
     services.storage.failsReads = true;

@@ -69,7 +69,7 @@ it('schedules the answered cards without using the new limit', async () => {
   expect(screen.getByLabelText('10 new')).toBeOnTheScreen();
 });
 
-it('celebrates the fifth answer, even a wrong one', async () => {
+it('shows the completion summary after the fifth answer, even a wrong one', async () => {
   await renderApp({ progress: buildProgress({ dailyChallenge: buildChallenge('2027-01-10', 4) }) });
   await pressButton('Resume the daily challenge');
 

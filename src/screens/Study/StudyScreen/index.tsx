@@ -20,9 +20,9 @@ function SessionPage({ session }: { session: StudySession }): ReactElement {
 /** Runs whichever session the store holds: review, daily challenge or drill. */
 export function StudyScreen(): ReactElement {
   const session = useAppSelector(selectSession);
-  const step = `${session.items.length}/${session.currentIndex}/${session.answers.length}`;
+  const stepKey = `${session.items.length}/${session.currentIndex}/${session.answers.length}`;
   return (
-    <TapGuard contentKey={step} style={styles.screen}>
+    <TapGuard contentKey={stepKey} style={styles.screen}>
       <SessionPage session={session} />
     </TapGuard>
   );

@@ -41,7 +41,7 @@ export function TopicCell({ accuracy, onPress }: TopicCellProps): ReactElement {
           {/* Half-width dots fit the longest Japanese name on one line. */}
           {name.replaceAll('・', '･')}
         </AppText>
-        {/* One or two attempts say little, so a grey cell does not stress its percentage. */}
+        {/* In the grey band `percent` is based on too few attempts, so it is not bold. */}
         <AppText
           variant="heading"
           weight={band === 'grey' ? 'regular' : 'bold'}

@@ -25,7 +25,7 @@ export function DamagedRecordsPage(): ReactElement | null {
   const dispatch = useAppDispatch();
   const records = useAppSelector(selectDamagedRecords);
   const restoreFlow = useRestoreFlow();
-  const [phase, setPhase] = useState<'idle' | 'working' | 'stillDamaged' | 'storageFailed'>('idle');
+  const [phase, setPhase] = useState<'idle' | 'pending' | 'stillDamaged' | 'storageFailed'>('idle');
   const [isConfirming, setIsConfirming] = useState(false);
   if (records === null) {
     return null;
@@ -33,7 +33,7 @@ export function DamagedRecordsPage(): ReactElement | null {
 
   async function runRecovery(thunk: AppThunk<Promise<void>>): Promise<void> {
     setIsConfirming(false);
-    setPhase('working');
+    setPhase('pending');
     try {
       await dispatch(thunk);
       // Shown only if damage remains; otherwise the navigator has removed this screen.
@@ -44,7 +44,7 @@ export function DamagedRecordsPage(): ReactElement | null {
     }
   }
 
-  const isWorking = phase === 'working';
+  const isPending = phase === 'pending';
   const hasDamagedArchive = records.logChunkIndexes.length + records.mockAttemptIds.length > 0;
   return (
     <>
@@ -57,19 +57,19 @@ export function DamagedRecordsPage(): ReactElement | null {
         />
         <DamagedRecordList records={records} />
         <View style={styles.actions}>
-          {phase !== 'idle' && !isWorking && (
+          {phase !== 'idle' && !isPending && (
             <Callout tone="danger" message={t(`recovery.records.${phase}`)} />
           )}
           <Button
             variant="accent"
             label={t('common.retry')}
-            disabled={isWorking}
+            disabled={isPending}
             onPress={() => runRecovery(recheckDamagedRecords())}
           />
           <Button
             variant="tinted"
             label={t('recovery.records.discard')}
-            disabled={isWorking}
+            disabled={isPending}
             onPress={() => setIsConfirming(true)}
           />
           {hasDamagedArchive && (
@@ -77,7 +77,7 @@ export function DamagedRecordsPage(): ReactElement | null {
               variant="text"
               icon={ArchiveRestore}
               label={t('backup.restore.title')}
-              disabled={isWorking}
+              disabled={isPending}
               onPress={restoreFlow.pickBackup}
             />
           )}

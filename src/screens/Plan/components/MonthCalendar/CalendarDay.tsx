@@ -36,7 +36,7 @@ export interface DayOptions {
   onSelect: (date: LocalDate) => void;
 }
 
-/** The library creates the days and passes them no props of ours. */
+/** The library creates the days and passes them no custom props. */
 export const DayOptionsContext = createContext<DayOptions>({
   minDate: '',
   selectedDate: null,

@@ -13,7 +13,7 @@ import { reportError } from '../../../../store/errorThunks';
 
 /**
  * Shows its progress inline, because iOS cannot present the share sheet over a modal that is still
- * opening. It claims no success: the share sheet does not report whether the file was saved.
+ * opening. It shows no success message: the share sheet does not report a saved file.
  */
 export function ExportRow(): ReactElement {
   const { t } = useTranslation();

@@ -11,15 +11,15 @@ import { type ColorName, spacing, useTheme } from '../../../../theme';
 const SIZE = 168;
 const RAY_COUNT = 16;
 
-interface BurstProps {
+interface ConfettiBadgeProps {
   icon: LucideIcon;
   color: ColorName;
   fill?: ColorName;
   background: ColorName;
 }
 
-/** A badge that pops in, followed by a ring of confetti. */
-function Burst({ background, ...iconProps }: BurstProps): ReactElement {
+/** A badge that scales in, followed by a ring of confetti. */
+function ConfettiBadge({ background, ...iconProps }: ConfettiBadgeProps): ReactElement {
   const { colors } = useTheme();
   const rayColors = [colors.accent, colors.action, colors.warningFill, colors.action];
   const viewBox = `${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`;
@@ -53,15 +53,15 @@ function Burst({ background, ...iconProps }: BurstProps): ReactElement {
   );
 }
 
-interface CelebrationProps extends BurstProps {
+interface CelebrationProps extends ConfettiBadgeProps {
   title: string;
   message: string;
 }
 
-export function Celebration({ title, message, ...burstProps }: CelebrationProps): ReactElement {
+export function Celebration({ title, message, ...badgeProps }: CelebrationProps): ReactElement {
   return (
     <View style={styles.container}>
-      <Burst {...burstProps} />
+      <ConfettiBadge {...badgeProps} />
       <AppText role="heading" variant="title" centered>
         {title}
       </AppText>

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { contentColumn, spacing } from '../../../../theme';
 
-/** The close button, followed by `children`. Every answer is already saved, so it does not ask. */
+/** The close button, then `children`. Every answer is saved, so closing needs no confirmation. */
 export function SessionHeader({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

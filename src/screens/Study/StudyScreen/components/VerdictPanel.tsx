@@ -33,7 +33,7 @@ function getVerdict({ correct, chosenIndex }: ReviewLog): keyof typeof VERDICTS 
   return chosenIndex === null ? 'skipped' : 'wrong';
 }
 
-function getHint(
+function getHintKey(
   answer: StudyAnswer,
 ): 'ratingPrompt' | 'scheduleUnchanged' | 'repeatsInSession' | 'addedToReview' {
   if (answer.log.correct) {
@@ -55,7 +55,7 @@ export function VerdictPanel({
 }: VerdictPanelProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  // With large text the panel keeps to the essentials, to leave room for the question.
+  // At a large font scale the hint and the explanation button are hidden.
   const isLargeText = useIsLargeText();
   const verdict = getVerdict(answer.log);
   const { icon, color, background } = VERDICTS[verdict];
@@ -77,7 +77,7 @@ export function VerdictPanel({
             </AppText>
             {!isLargeText && (
               <AppText variant="caption" color={color}>
-                {t(`study.${getHint(answer)}`)}
+                {t(`study.${getHintKey(answer)}`)}
               </AppText>
             )}
           </View>
